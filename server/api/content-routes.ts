@@ -1,0 +1,60 @@
+import { readFile } from "node:fs/promises";
+import { existsSync } from "node:fs";
+import path from "node:path";
+import fastifyStatic from "@fastify/static";
+import type { FastifyInstance, FastifyReply } from "fastify";
+import { MANIFEST_PATH, manifestSchema } from "@/core/api/manifest";
+import { ApiError } from "./api-error";
+
+export interface ContentRouteOptions {
+  releaseDirectory: string;
+}
+
+/** Packs are named by version and audio zips by content hash, so their bytes never change. */
+const IMMUTABLE_PATH = /^\/(content\/\d+\.db|audio\/[\w-]+\.zip)$/;
+/** Clips are revalidated, so that a withdrawn recording leaves HTTP caches. */
+const CLIP_PATH = /^\/audio\/[\w-]+\.mp3$/;
+const PATH_TRAVERSAL = /[/\\]|\.\./;
+
+/** Serves the published files in `releaseDirectory`, with Range support. Temporary files stay private. */
+export async function registerContentRoutes(
+  server: FastifyInstance,
+  { releaseDirectory }: ContentRouteOptions,
+): Promise<void> {
+  await server.register(fastifyStatic, { root: path.resolve(releaseDirectory), serve: false });
+
+  server.get("/audio/pack.zip", async (_request, reply) => {
+    const manifestPath = path.join(releaseDirectory, MANIFEST_PATH);
+    const manifest = existsSync(manifestPath)
+      ? manifestSchema.parse(JSON.parse(await readFile(manifestPath, "utf8")))
+      : null;
+    if (!manifest?.audioPack) {
+      throw new ApiError("not_found", "The current release has no audio pack");
+    }
+    return sendRevalidatedFile(reply, manifest.audioPack.url);
+  });
+
+  for (const directory of ["/content", "/audio"]) {
+    server.get<{ Params: { "*": string } }>(`${directory}/*`, async (request, reply) => {
+      const fileName = request.params["*"];
+      if (PATH_TRAVERSAL.test(fileName)) {
+        throw new ApiError("invalid_path", `The path leads outside the release directory ${directory}`);
+      }
+      return sendReleaseFile(reply, `${directory}/${fileName}`);
+    });
+  }
+}
+
+function sendReleaseFile(reply: FastifyReply, filePath: string): FastifyReply {
+  if (IMMUTABLE_PATH.test(filePath)) {
+    return reply.sendFile(filePath, { maxAge: "1y", immutable: true });
+  }
+  if (filePath === MANIFEST_PATH || CLIP_PATH.test(filePath)) {
+    return sendRevalidatedFile(reply, filePath);
+  }
+  throw new ApiError("not_found", "The path is not a file of a release");
+}
+
+function sendRevalidatedFile(reply: FastifyReply, filePath: string): FastifyReply {
+  return reply.header("cache-control", "public, no-cache").sendFile(filePath, { cacheControl: false });
+}
