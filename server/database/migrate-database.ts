@@ -1,0 +1,22 @@
+import { type Migration, Migrator, sql } from "kysely";
+import type { Database } from "./database";
+import * as contributionsAndEditors from "./migrations/001-contributions-and-editors";
+
+const MIGRATIONS: Record<string, Migration> = {
+  "001-contributions-and-editors": contributionsAndEditors,
+};
+
+/** Applies the pending migrations in one transaction. Concurrent processes wait for each other. */
+export async function migrateDatabase(database: Database): Promise<void> {
+  const { rows } = await sql<{ schemaName: string }>`SELECT current_schema() AS schema_name`.execute(database);
+  const migrator = new Migrator({
+    db: database,
+    provider: { getMigrations: async () => MIGRATIONS },
+    // Without a schema, Kysely takes the migration table of any other schema for its own.
+    migrationTableSchema: rows[0]?.schemaName,
+  });
+  const { error } = await migrator.migrateToLatest();
+  if (error !== undefined) {
+    throw new Error("Database migration failed", { cause: error });
+  }
+}
