@@ -1,0 +1,69 @@
+import { readdir, readFile, stat } from "node:fs/promises";
+import path from "node:path";
+import sortBy from "lodash/sortBy";
+import { CodedError } from "@/core/coded-error";
+import type { LexiconEntry } from "@/core/lexicon/entry";
+import { CONTENT_DIRECTORY } from "@/server/content/read-reference-content";
+import { attachClips, type AudioFile, type ClipCache } from "./attach-clips";
+import { listUnusedClipRows, mergeRows } from "./merge-rows";
+import { type ParsedRows, parseTables } from "./parse-tables";
+import { readTables } from "./read-tables";
+import { formatRowError, formatRowLocation, type RowError } from "./row-error";
+import type { TextEncoding } from "./table";
+import type { ColumnMapping } from "./table-layout";
+
+interface ReadOptions {
+  mapping?: ColumnMapping;
+  encoding?: TextEncoding;
+  /** Without it, the `audio` column is ignored. */
+  audio?: { cache: ClipCache; onProgress: (completedCount: number, totalCount: number) => void };
+}
+
+interface Lexicon {
+  entries: LexiconEntry[];
+  /** One sentence for each part of the files that was not used. */
+  warnings: string[];
+}
+
+/** Reads the files as one lexicon. Rejects with a `CodedError` that lists every invalid row. */
+export async function readLexiconFiles(filePaths: string[], options: ReadOptions = {}): Promise<Lexicon> {
+  const { mapping = {}, encoding = "utf-8", audio } = options;
+  const files: ParsedRows[] = [];
+  const sheetWarnings: string[] = [];
+  for (const filePath of filePaths) {
+    const parsed = parseTables(filePath, await readTables(filePath, await readFile(filePath), encoding), mapping);
+    const findAudioFile = (audioPath: string): Promise<AudioFile | null> =>
+      findFile(path.resolve(path.dirname(filePath), audioPath));
+    files.push(audio === undefined ? parsed : await attachClips(parsed, { ...audio, findAudioFile }));
+    sheetWarnings.push(...parsed.skippedTableNames.map((name) => `${name}: skipped; it lacks the required columns`));
+  }
+
+  const rows = files.flatMap((file) => file.rows);
+  const result = mergeRows({ rows, errors: files.flatMap((file) => file.errors) }, new Map());
+  if (result.errors.length > 0) {
+    throw new CodedError("invalid_rows", formatRowErrors(result.errors));
+  }
+  const clipWarnings = listUnusedClipRows(result).map(
+    (row) => `${formatRowLocation(row)}: clip not used; "${row.fields.headword}" keeps its first clip`,
+  );
+  const entries = [...result.mergedEntries.values()].map(({ entry }) => entry);
+  return { entries, warnings: [...sheetWarnings, ...clipWarnings] };
+}
+
+export async function readStarterLexicon(): Promise<LexiconEntry[]> {
+  const directory = path.join(CONTENT_DIRECTORY, "lexicon");
+  const fileNames = (await readdir(directory)).filter((fileName) => fileName.endsWith(".csv")).sort();
+  const { entries } = await readLexiconFiles(fileNames.map((fileName) => path.join(directory, fileName)));
+  return entries;
+}
+
+async function findFile(filePath: string): Promise<AudioFile | null> {
+  const stats = await stat(filePath).catch(() => null);
+  return stats?.isFile() ? { sizeBytes: stats.size, readBytes: () => readFile(filePath) } : null;
+}
+
+function formatRowErrors(errors: RowError[]): string {
+  const causes = errors.filter((error) => error.code !== "invalid_sibling");
+  const lines = sortBy(causes, ["row.layout.tableName", "row.line"]).map(formatRowError);
+  return [...lines, `Invalid rows: ${causes.length}`].join("\n");
+}

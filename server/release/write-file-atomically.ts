@@ -1,0 +1,18 @@
+import { randomUUID } from "node:crypto";
+import { rename, rm, writeFile } from "node:fs/promises";
+import path from "node:path";
+
+/** Writes under a temporary name and renames, so that readers never see a partial file at `filePath`. */
+export async function writeFileAtomically(
+  filePath: string,
+  data: string | Buffer | NodeJS.ReadableStream,
+): Promise<void> {
+  const temporaryPath = path.join(path.dirname(filePath), `.${randomUUID()}.tmp`);
+  try {
+    await writeFile(temporaryPath, data);
+    await rename(temporaryPath, filePath);
+  } catch (error) {
+    await rm(temporaryPath, { force: true });
+    throw error;
+  }
+}
