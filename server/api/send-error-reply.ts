@@ -14,11 +14,16 @@ const FRAMEWORK_ERROR_CODES: Record<number, ApiErrorCode> = {
 
 /** The error handler of the public API. */
 export function sendErrorReply(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
-  const statusCode = error instanceof ZodError ? 400 : (error.statusCode ?? 500);
+  const statusCode = getErrorStatusCode(error);
   if (statusCode >= 500) {
     request.log.error({ err: error }, "Request failed");
   }
   reply.code(statusCode).header("cache-control", "no-store").send(describeError(error, statusCode));
+}
+
+/** Routes validate a request with `schema.parse`, so a `ZodError` is the client's fault. */
+export function getErrorStatusCode(error: FastifyError): number {
+  return error instanceof ZodError ? 400 : (error.statusCode ?? 500);
 }
 
 function describeError(error: Error, statusCode: number): ErrorReply {
