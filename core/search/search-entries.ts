@@ -1,0 +1,49 @@
+import type { SqlReader } from "@/core/sql-database";
+import { findDirectMatches } from "./find-direct-matches";
+import { findNearMatches } from "./find-near-matches";
+import { findWordInSenses } from "./find-word-in-senses";
+import { mergeTiers, takeDistinctEntries } from "./merge-tiers";
+import { MAX_RESULT_COUNT, type SearchDirection, type SearchResult } from "./search-types";
+import { toWordForm } from "./word-form";
+
+/** No headword or sense has more letters, so a longer query is answered without reading the pack. */
+const MAX_KEY_LENGTH = 1000;
+
+export interface MatchCounts {
+  exactCount: number;
+  resultCount: number;
+}
+
+/** Returns at most `MAX_RESULT_COUNT` entries, each once, in the tier order exact, prefix, derived, near. */
+export async function searchEntries(
+  pack: SqlReader,
+  query: string,
+  direction: SearchDirection,
+): Promise<SearchResult[]> {
+  const form = toWordForm(query);
+  if (form.key === "" || form.key.length > MAX_KEY_LENGTH) {
+    return [];
+  }
+  const directMatches = takeDistinctEntries(await findDirectMatches(pack, form, direction), MAX_RESULT_COUNT);
+  const derivedMatches = direction === "tr_zza" ? await findWordInSenses(pack, form) : [];
+  const results = mergeTiers(directMatches, derivedMatches);
+  if (results.length === MAX_RESULT_COUNT) {
+    return results;
+  }
+  const nearMatches = await findNearMatches(pack, form.key, direction);
+  return takeDistinctEntries([...results, ...nearMatches], MAX_RESULT_COUNT);
+}
+
+/** Counts the rows that `searchEntries` returns, for the offer to switch to `direction`. */
+export async function countDirectMatches(
+  pack: SqlReader,
+  query: string,
+  direction: SearchDirection,
+): Promise<MatchCounts> {
+  const results = await searchEntries(pack, query, direction);
+  return { exactCount: results.filter(isExactMatch).length, resultCount: results.length };
+}
+
+function isExactMatch(result: SearchResult): boolean {
+  return result.matchKind === "exact";
+}

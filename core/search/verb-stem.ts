@@ -1,0 +1,4 @@
+export interface VerbStem {
+  stem: string;
+  infinitive: string;
+}
