@@ -2,9 +2,10 @@ import { CamelCasePlugin, Kysely, PostgresDialect } from "kysely";
 import noop from "lodash/noop";
 import { Pool } from "pg";
 import type { ContributionTables } from "./contribution-tables";
+import type { DictionaryTables } from "./dictionary-tables";
 import type { EditorTables } from "./editor-tables";
 
-type Tables = ContributionTables & EditorTables;
+type Tables = ContributionTables & DictionaryTables & EditorTables;
 
 /** A connection pool or a transaction. */
 export type Database = Kysely<Tables>;

@@ -1,9 +1,11 @@
 import { type Migration, Migrator, sql } from "kysely";
 import type { Database } from "./database";
 import * as contributionsAndEditors from "./migrations/001-contributions-and-editors";
+import * as dictionary from "./migrations/002-dictionary";
 
 const MIGRATIONS: Record<string, Migration> = {
   "001-contributions-and-editors": contributionsAndEditors,
+  "002-dictionary": dictionary,
 };
 
 /** Applies the pending migrations in one transaction. Concurrent processes wait for each other. */
