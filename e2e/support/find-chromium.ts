@@ -1,0 +1,12 @@
+import which from "which";
+
+const EXECUTABLE_NAMES = ["chromium", "chromium-browser", "google-chrome"];
+
+export function findChromium(): string {
+  const executablePath =
+    process.env.CHROMIUM_PATH ?? EXECUTABLE_NAMES.map((name) => which.sync(name, { nothrow: true })).find(Boolean);
+  if (!executablePath) {
+    throw new Error("The end-to-end tests need Chromium on PATH, or its executable in CHROMIUM_PATH.");
+  }
+  return executablePath;
+}

@@ -1,0 +1,1 @@
+export { ContributeScreen as default } from "@/src/features/contribute/contribute-screen";

@@ -1,0 +1,52 @@
+import { setStringAsync } from "expo-clipboard";
+import type { ErrorBoundaryProps } from "expo-router";
+import { hide } from "expo-splash-screen";
+import { type ReactNode, useEffect, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Button } from "@/src/lib/components/button";
+import { EmptyState } from "@/src/lib/components/empty-state";
+import { StackHeader } from "@/src/lib/components/header";
+import { Screen } from "@/src/lib/components/screen";
+import { logError, readLogLines } from "@/src/lib/log";
+
+/** Replaces a route that threw. The other routes keep working. */
+export function RouteErrorScreen(props: ErrorBoundaryProps): ReactNode {
+  return (
+    <Screen header={<StackHeader />}>
+      <ErrorState {...props} />
+    </Screen>
+  );
+}
+
+/** Replaces the whole app when its storage cannot be opened. */
+export function LaunchErrorScreen(props: ErrorBoundaryProps): ReactNode {
+  useEffect(() => hide(), []);
+  return (
+    <Screen>
+      <ErrorState {...props} />
+    </Screen>
+  );
+}
+
+function ErrorState({ error, retry }: ErrorBoundaryProps): ReactNode {
+  const { t } = useTranslation();
+  const [isLogCopied, setIsLogCopied] = useState(false);
+  useEffect(() => logError(error), [error]);
+
+  async function copyLog(): Promise<void> {
+    await setStringAsync((await readLogLines()).join("\n"));
+    setIsLogCopied(true);
+  }
+
+  return (
+    <EmptyState icon="alert-circle-outline" title={t("error.title")} message={t("error.message")}>
+      <Button label={t("common.retry")} onPress={() => void retry()} />
+      <Button
+        variant="tonal"
+        icon={isLogCopied ? "check" : "content-copy"}
+        label={t(isLogCopied ? "error.logCopied" : "error.copyLog")}
+        onPress={() => void copyLog().catch(logError)}
+      />
+    </EmptyState>
+  );
+}

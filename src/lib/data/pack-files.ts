@@ -1,0 +1,43 @@
+import { getPackInfo, PACK_SCHEMA_VERSION } from "@/core/pack/pack-info";
+import { logError } from "@/src/lib/log";
+import type { Services } from "@/src/lib/services/services";
+import type { OpenPack } from "./pack-store";
+
+/** Holds verified packs only. The highest version is the active one, so moving a file here installs it in one write. */
+export const PACK_DIRECTORY = "packs";
+
+export function getPackPath(version: number): string {
+  return `${PACK_DIRECTORY}/${version}.db`;
+}
+
+/** Rejects when the file at `path` is not a pack that this app can read. */
+export async function openPackFile(services: Services, path: string): Promise<OpenPack> {
+  const database = await services.databases.openPack(path);
+  try {
+    const info = await getPackInfo(database);
+    if (info.schemaVersion !== PACK_SCHEMA_VERSION) {
+      throw new Error(`Unsupported pack schema: expected=${PACK_SCHEMA_VERSION}, actual=${info.schemaVersion}`);
+    }
+    return { path, info, database, pendingReads: new Set() };
+  } catch (error) {
+    await database.closeAsync();
+    throw error;
+  }
+}
+
+/** Opens the newest readable pack, or returns null when there is none. */
+export async function openInstalledPack(services: Services): Promise<OpenPack | null> {
+  const paths = (await services.files.listFiles(PACK_DIRECTORY)).map((file) => file.path);
+  for (const path of paths.sort((left, right) => parsePackVersion(right) - parsePackVersion(left))) {
+    try {
+      return await openPackFile(services, path);
+    } catch (error) {
+      logError(error);
+    }
+  }
+  return null;
+}
+
+function parsePackVersion(path: string): number {
+  return Number.parseInt(path.slice(PACK_DIRECTORY.length + 1), 10);
+}
