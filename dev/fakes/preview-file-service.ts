@@ -14,5 +14,10 @@ export function createPreviewFileService(releaseKey: string): FileService {
     },
     createUri: (blob) => URL.createObjectURL(blob),
     readUri: async (uri) => (await fetch(uri)).blob(),
+    fetch: (url, init) => fetch(url, init),
+    async getAvailableBytes() {
+      const { quota = Infinity, usage = 0 } = await navigator.storage.estimate();
+      return quota - usage;
+    },
   });
 }

@@ -31,6 +31,8 @@ export function createTestDevice(content: Partial<PackContent> | null): TestDevi
     storage,
     createUri: (_blob, path) => path,
     readUri: (uri): Promise<Blob> => files.getBlob(uri),
+    fetch,
+    getAvailableBytes: async () => Infinity,
   });
   const userDatabase = new Database(":memory:");
 

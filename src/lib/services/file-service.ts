@@ -8,6 +8,18 @@ export interface ByteRange {
   length: number;
 }
 
+export interface FileDownloadOptions {
+  headers?: Record<string, string>;
+  signal?: AbortSignal;
+  onProgress?: (receivedBytes: number) => void;
+}
+
+export class HttpStatusError extends Error {
+  constructor(url: string, status: number) {
+    super(`Unexpected HTTP status: url=${url}, status=${status}`);
+  }
+}
+
 /**
  * Files in the app's persistent storage. A path is relative (`packs/42.db`), because iOS moves the app's directory
  * on an update. Writing creates the parent directory and replaces an existing file.
@@ -15,8 +27,14 @@ export interface ByteRange {
 export interface FileService {
   /** Returns an empty list when `directory` does not exist. */
   listFiles(directory: string): Promise<StoredFile[]>;
+  /** Returns 0 when `path` does not exist. */
+  getFileSize(path: string): Promise<number>;
   readBytes(path: string, range?: ByteRange): Promise<Uint8Array<ArrayBuffer>>;
   writeBytes(path: string, bytes: Uint8Array<ArrayBuffer>): Promise<void>;
+  /** Creates the file when `path` does not exist. */
+  appendBytes(path: string, bytes: Uint8Array<ArrayBuffer>): Promise<void>;
+  /** Rejects with `HttpStatusError` for a status outside 200–299. A failure may leave a partial file at `path`. */
+  downloadFile(url: string, path: string, options: FileDownloadOptions): Promise<void>;
   moveFile(sourcePath: string, destinationPath: string): Promise<void>;
   /** Does nothing when `path` does not exist. */
   deleteFile(path: string): Promise<void>;
@@ -26,4 +44,7 @@ export interface FileService {
   getUri(path: string): Promise<string>;
   /** Returns the file as a `FormData` part. */
   getBlob(path: string): Promise<Blob>;
+  /** Returns the size of everything in the app's persistent storage. */
+  getUsedBytes(): Promise<number>;
+  getAvailableBytes(): Promise<number>;
 }

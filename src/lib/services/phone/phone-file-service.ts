@@ -1,5 +1,8 @@
 import { Directory, File, FileMode, Paths } from "expo-file-system";
-import type { ByteRange, FileService } from "../file-service";
+import { type ByteRange, type FileDownloadOptions, type FileService, HttpStatusError } from "../file-service";
+
+// expo-file-system reports an HTTP status only in its error message, with a colon on Android and without one on iOS.
+const HTTP_STATUS_PATTERN = /response has status:? (\d+)/;
 
 export const phoneFileService: FileService = {
   async listFiles(directoryPath) {
@@ -7,8 +10,14 @@ export const phoneFileService: FileService = {
     const files = directory.exists ? directory.list().filter((item) => item instanceof File) : [];
     return files.map((file) => ({ path: `${directoryPath}/${file.name}`, sizeBytes: file.size }));
   },
+  async getFileSize(path) {
+    const file = getFile(path);
+    return file.exists ? file.size : 0;
+  },
   readBytes: async (path, range) => (range === undefined ? getFile(path).bytes() : readRange(getFile(path), range)),
   writeBytes: async (path, bytes) => prepareDestination(path).write(bytes),
+  appendBytes: async (path, bytes) => prepareDestination(path).write(bytes, { append: true }),
+  downloadFile,
   moveFile: (sourcePath, destinationPath) =>
     getFile(sourcePath).move(prepareDestination(destinationPath), { overwrite: true }),
   async deleteFile(path) {
@@ -20,7 +29,27 @@ export const phoneFileService: FileService = {
   importFile: (sourceUri, path) => new File(sourceUri).copy(prepareDestination(path), { overwrite: true }),
   getUri: async (path) => getFile(path).uri,
   getBlob: async (path) => getFile(path),
+  getUsedBytes: async () => Paths.document.size ?? 0,
+  getAvailableBytes: async () => Paths.availableDiskSpace,
 };
+
+async function downloadFile(
+  url: string,
+  path: string,
+  { headers, signal, onProgress }: FileDownloadOptions,
+): Promise<void> {
+  try {
+    await File.downloadFileAsync(url, prepareDestination(path), {
+      headers,
+      signal,
+      idempotent: true,
+      onProgress: ({ bytesWritten }) => onProgress?.(bytesWritten),
+    });
+  } catch (error) {
+    const status = HTTP_STATUS_PATTERN.exec(String(error))?.[1];
+    throw status === undefined ? error : new HttpStatusError(url, Number(status));
+  }
+}
 
 function getFile(path: string): File {
   return new File(Paths.document, path);

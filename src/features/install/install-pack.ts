@@ -1,0 +1,70 @@
+import type { Manifest } from "@/core/api/manifest";
+import { PACK_SCHEMA_VERSION } from "@/core/pack/pack-info";
+import { deleteFiles } from "@/src/lib/data/delete-files";
+import { getPackPath, openPackFile, PACK_DIRECTORY } from "@/src/lib/data/pack-files";
+import { replaceActivePack } from "@/src/lib/data/pack-store";
+import { logEvent } from "@/src/lib/log";
+import type { Runtime } from "@/src/lib/runtime";
+import type { FileService } from "@/src/lib/services/file-service";
+import type { Services } from "@/src/lib/services/services";
+import { computeSha256 } from "./download/compute-sha256";
+import { DownloadError } from "./download/download-error";
+import { downloadInRanges, type RemoteFile } from "./download/download-in-ranges";
+import type { InstallOptions } from "./download/download-store";
+import { refreshManifest } from "./latest-manifest";
+
+const DOWNLOAD_DIRECTORY = "pack-download";
+const INSTALLED_AT_PATH = "install/installed-at.txt";
+
+export function getRemotePack({ url, sizeBytes, sha256 }: Manifest): RemoteFile {
+  return { url, sizeBytes, directory: DOWNLOAD_DIRECTORY, path: `${DOWNLOAD_DIRECTORY}/${sha256}.db` };
+}
+
+/** Installs the server's latest pack if it is newer than the active one. Termination at any step leaves a working pack. */
+export async function installPack(runtime: Runtime, options: InstallOptions): Promise<void> {
+  const manifest = await refreshManifest(runtime, options.signal);
+  if (manifest.version <= (runtime.packStore.getState().activePack?.info.version ?? 0)) {
+    return;
+  }
+  if (manifest.schemaVersion !== PACK_SCHEMA_VERSION) {
+    throw new DownloadError("unsupported_schema", `Unsupported manifest: schemaVersion=${manifest.schemaVersion}`);
+  }
+  const file = getRemotePack(manifest);
+  await downloadInRanges(runtime.services, file, options);
+
+  options.onProgress({ status: "installing" });
+  try {
+    await verifyPack(runtime.services, file.path, manifest);
+  } catch (cause) {
+    await runtime.services.files.deleteFile(file.path);
+    throw new DownloadError("corrupt", `Verification failed: url=${file.url}, cause=${String(cause)}`, { cause });
+  }
+  await activatePack(runtime, file.path, manifest.version);
+}
+
+/** Distinguishes a lost pack from a first run. */
+export async function hasInstalledBefore(files: FileService): Promise<boolean> {
+  return (await files.getFileSize(INSTALLED_AT_PATH)) > 0;
+}
+
+async function verifyPack(services: Services, path: string, manifest: Manifest): Promise<void> {
+  const sha256 = await computeSha256(await services.files.readBytes(path));
+  if (sha256 !== manifest.sha256) {
+    throw new Error(`Pack checksum mismatch: expected=${manifest.sha256}, actual=${sha256}`);
+  }
+  const { database, info } = await openPackFile(services, path);
+  await database.closeAsync();
+  if (info.version !== manifest.version) {
+    throw new Error(`Pack version mismatch: expected=${manifest.version}, actual=${info.version}`);
+  }
+}
+
+async function activatePack({ services, packStore }: Runtime, verifiedPath: string, version: number): Promise<void> {
+  const { files } = services;
+  const packPath = getPackPath(version);
+  await files.moveFile(verifiedPath, packPath);
+  await replaceActivePack(packStore, await openPackFile(services, packPath));
+  await deleteFiles(files, PACK_DIRECTORY, packPath);
+  await files.writeBytes(INSTALLED_AT_PATH, new TextEncoder().encode(new Date().toISOString()));
+  logEvent(`Pack installed: version=${version}`);
+}
