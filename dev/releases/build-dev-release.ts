@@ -32,13 +32,7 @@ export async function buildDevRelease(
 ): Promise<Manifest> {
   const { entries, clipsByAudioId } = lexicon === "starter" ? await createStarterContent() : createSyntheticContent();
   const releaseEntries = variant === "updated" ? [...entries, UPDATE_ENTRY] : entries;
-  return writeNextRelease(outputDirectory, releaseEntries, async (audioId) => {
-    const clip = clipsByAudioId.get(audioId);
-    if (clip === undefined) {
-      throw new Error(`Unknown sample clip: audioId=${audioId}`);
-    }
-    return clip;
-  });
+  return writeNextRelease(outputDirectory, releaseEntries, async (audioId) => clipsByAudioId.get(audioId) ?? null);
 }
 
 async function createStarterContent(): Promise<EntriesWithClips> {

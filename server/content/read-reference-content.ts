@@ -18,7 +18,7 @@ export interface ReferenceContent {
   blockedWords: string[];
 }
 
-export async function readReferenceContent(): Promise<ReferenceContent> {
+export async function readReferenceContent(): Promise<ReferenceContent & { calendar: CalendarContent }> {
   return {
     guide: await readGuide(path.join(CONTENT_DIRECTORY, "guide")),
     calendar: await readCalendar(path.join(CONTENT_DIRECTORY, "calendar.json")),

@@ -34,6 +34,18 @@ export async function reuseClip(database: Database, sourceHash: string): Promise
   return row?.id ?? null;
 }
 
+/** Returns the ids without a clip. The row lock makes it wait for a withdrawal that has not committed yet. */
+export async function listMissingClipIds(database: Database, audioIds: string[]): Promise<string[]> {
+  const rows = await database
+    .selectFrom("clip")
+    .select("id")
+    .where(sql<boolean>`id = ANY(${audioIds})`)
+    .forKeyShare()
+    .execute();
+  const storedIds = new Set(rows.map((row) => row.id));
+  return audioIds.filter((audioId) => !storedIds.has(audioId));
+}
+
 /** Deletes a clip and removes it from every entry and revision, so that no restore or undo brings it back. */
 export async function withdrawClip(transaction: Database, audioId: string): Promise<void> {
   const states = sql`(

@@ -3,7 +3,7 @@ import sum from "lodash/sum";
 import type { Database } from "@/server/database/database";
 import type { ChangeCounts, ChangeType, DocumentKind } from "./dictionary-types";
 
-export const CHANGES_PER_PAGE = 25;
+export const CHANGES_PER_PAGE = 15;
 
 export interface UnpublishedChange {
   kind: "entry" | DocumentKind;
@@ -36,7 +36,11 @@ export async function countChangesByType(database: Database): Promise<ChangeCoun
 }
 
 export async function countUnpublishedChanges(database: Database): Promise<number> {
-  return sum(Object.values(await countChangesByType(database)));
+  return sumChanges(await countChangesByType(database));
+}
+
+export function sumChanges(counts: ChangeCounts): number {
+  return sum(Object.values(counts));
 }
 
 /** Returns one page of the changes of `type`, or of all types, the latest first. */

@@ -2,12 +2,13 @@ import { existsSync } from "node:fs";
 import { mkdir, readFile } from "node:fs/promises";
 import path from "node:path";
 import { computeAudioId } from "@/server/audio/convert-audio";
+import type { ClipReader } from "@/server/release/write-audio-files";
 import { writeFileAtomically } from "@/server/release/write-file-atomically";
 import type { ClipCache } from "./attach-clips";
 
-export interface DirectoryClipCache extends ClipCache {
+interface DirectoryClipCache extends ClipCache {
   /** Reads a clip that this cache has found or saved. */
-  readClip: (audioId: string) => Promise<Buffer>;
+  readClip: ClipReader;
 }
 
 export function createDirectoryClipCache(cacheDirectory: string): DirectoryClipCache {
@@ -32,10 +33,7 @@ export function createDirectoryClipCache(cacheDirectory: string): DirectoryClipC
     },
     async readClip(audioId) {
       const sourceHash = sourceHashesByAudioId.get(audioId);
-      if (sourceHash === undefined) {
-        throw new Error(`Clip is not in the cache: audioId=${audioId}`);
-      }
-      return readFile(getClipFile(sourceHash));
+      return sourceHash === undefined ? null : readFile(getClipFile(sourceHash));
     },
   };
 }

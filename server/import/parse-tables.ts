@@ -4,24 +4,21 @@ import { LexiconFileError } from "./lexicon-file-error";
 import { type LexiconRow, parseRow } from "./parse-row";
 import type { RowError } from "./row-error";
 import type { Table, TableRow } from "./table";
-import { type ColumnMapping, createLayout, findHeaderRow, getCell, listMissingHeaders } from "./table-layout";
+import { type ColumnMapping, createLayout, getCell, locateHeaders } from "./table-layout";
 
 export interface ParsedRows {
   rows: LexiconRow[];
   errors: RowError[];
 }
 
-interface ParsedTables extends ParsedRows {
+export interface ParsedTables extends ParsedRows {
   /** Sheets that lack the columns of a lexicon, such as a cover sheet. */
   skippedTableNames: string[];
 }
 
 /** Parses the tables of one file. Throws when none of them has the required columns and a data row. */
 export function parseTables(fileName: string, tables: Table[], mapping: ColumnMapping): ParsedTables {
-  const candidates = tables.flatMap((table) => {
-    const header = findHeaderRow(table, mapping);
-    return header === undefined ? [] : [{ table, header, missingHeaders: listMissingHeaders(header, mapping) }];
-  });
+  const candidates = locateHeaders(tables, mapping);
   const lexicons = candidates.filter(({ missingHeaders }) => missingHeaders.length === 0);
   const skipped = candidates.filter(({ missingHeaders }) => missingHeaders.length > 0);
   if (lexicons.length === 0 && skipped[0] !== undefined) {

@@ -1,6 +1,5 @@
 import { readdir, readFile, stat } from "node:fs/promises";
 import path from "node:path";
-import sortBy from "lodash/sortBy";
 import { CodedError } from "@/core/coded-error";
 import type { LexiconEntry } from "@/core/lexicon/entry";
 import { CONTENT_DIRECTORY } from "@/server/content/read-reference-content";
@@ -8,7 +7,7 @@ import { attachClips, type AudioFile, type ClipCache } from "./attach-clips";
 import { listUnusedClipRows, mergeRows } from "./merge-rows";
 import { type ParsedRows, parseTables } from "./parse-tables";
 import { readTables } from "./read-tables";
-import { formatRowError, formatRowLocation, type RowError } from "./row-error";
+import { formatRowError, formatRowLocation, type RowError, sortRowErrors } from "./row-error";
 import type { TextEncoding } from "./table";
 import type { ColumnMapping } from "./table-layout";
 
@@ -64,6 +63,6 @@ async function findFile(filePath: string): Promise<AudioFile | null> {
 
 function formatRowErrors(errors: RowError[]): string {
   const causes = errors.filter((error) => error.code !== "invalid_sibling");
-  const lines = sortBy(causes, ["row.layout.tableName", "row.line"]).map(formatRowError);
+  const lines = sortRowErrors(causes).map(formatRowError);
   return [...lines, `Invalid rows: ${causes.length}`].join("\n");
 }

@@ -1,3 +1,4 @@
+import sortBy from "lodash/sortBy";
 import type { FieldErrorCode } from "@/core/lexicon/entry-fields";
 import type { LexiconField } from "./lexicon-fields";
 import { getCell, type SourceRow } from "./table-layout";
@@ -42,6 +43,10 @@ export interface RowError {
 export function createRowError(row: SourceRow, field: LexiconField, code: RowErrorCode): RowError {
   const header = getCell({ ...row.layout.header, layout: row.layout }, field).trim();
   return { row, code, column: header === "" ? field : header, value: getCell(row, field) };
+}
+
+export function sortRowErrors(errors: RowError[]): RowError[] {
+  return sortBy(errors, ["row.layout.tableName", "row.line"]);
 }
 
 export function formatRowError({ row, code, column, value }: RowError): string {

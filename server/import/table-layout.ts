@@ -7,14 +7,27 @@ import { HEADER_SEARCH_ROW_COUNT, type Table, type TableRow } from "./table";
 /** The header of each field's column. Null ignores the field; an omitted field is found by its aliases. */
 export type ColumnMapping = Partial<Record<LexiconField, string | null>>;
 
-export interface TableLayout {
+interface TableLayout {
   tableName: string;
   header: TableRow;
   columnIndexes: Map<LexiconField, number>;
 }
 
+interface LocatedHeader {
+  table: Table;
+  header: TableRow;
+  missingHeaders: string[];
+}
+
+export function locateHeaders(tables: Table[], mapping: ColumnMapping): LocatedHeader[] {
+  return tables.flatMap((table) => {
+    const header = findHeaderRow(table, mapping);
+    return header === undefined ? [] : [{ table, header, missingHeaders: listMissingHeaders(header, mapping) }];
+  });
+}
+
 /** Returns the first row that names the required columns or, failing that, the first of the fullest rows. */
-export function findHeaderRow(table: Table, mapping: ColumnMapping): TableRow | undefined {
+function findHeaderRow(table: Table, mapping: ColumnMapping): TableRow | undefined {
   const rows = table.rows.slice(0, HEADER_SEARCH_ROW_COUNT);
   return (
     rows.find((row) => listMissingHeaders(row, mapping).length === 0) ??
@@ -23,7 +36,7 @@ export function findHeaderRow(table: Table, mapping: ColumnMapping): TableRow | 
 }
 
 /** Returns the names of the required and the explicitly mapped columns that `header` lacks. */
-export function listMissingHeaders(header: TableRow, mapping: ColumnMapping): string[] {
+function listMissingHeaders(header: TableRow, mapping: ColumnMapping): string[] {
   return LEXICON_FIELDS.filter((field) => REQUIRED_FIELDS.includes(field) || typeof mapping[field] === "string")
     .filter((field) => listColumnIndexes(header, field, mapping).length === 0)
     .map((field) => mapping[field] ?? field);

@@ -9,10 +9,14 @@ const RETAINED_PACK_COUNT = 3;
 /** Replaces `latest.json` in one step. */
 export async function activateRelease(releaseDirectory: string, manifest: Manifest): Promise<void> {
   await writeFileAtomically(path.join(releaseDirectory, MANIFEST_PATH), JSON.stringify(manifest));
+  // The release is now public, so it must not be reported as failed. The next release repeats the deletion.
+  await deleteSupersededFiles(releaseDirectory, manifest).catch((error: unknown) => {
+    console.warn(`Deleting superseded files failed: releaseDirectory=${releaseDirectory}, cause=${String(error)}`);
+  });
 }
 
 /** Deletes old packs, and every audio pack but that of `manifest`, since those may hold a withdrawn recording. */
-export async function deleteSupersededFiles(releaseDirectory: string, manifest: Manifest): Promise<void> {
+async function deleteSupersededFiles(releaseDirectory: string, manifest: Manifest): Promise<void> {
   const packUrls = (await readdir(path.join(releaseDirectory, "content")))
     .filter((fileName) => /^\d+\.db$/.test(fileName))
     .sort((first, second) => parseInt(second) - parseInt(first))

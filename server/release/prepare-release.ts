@@ -4,26 +4,24 @@ import path from "node:path";
 import Database from "better-sqlite3";
 import type { Manifest } from "@/core/api/manifest";
 import { PACK_SCHEMA_VERSION } from "@/core/pack/pack-info";
+import type { ProgressReporter } from "@/server/jobs/job-state";
 import { type PackContent, writePackDatabase } from "@/server/pack/write-pack-database";
 import { verifyRelease } from "./verify-release";
 import { type ClipReader, writeAudioFiles } from "./write-audio-files";
 import { writeFileAtomically } from "./write-file-atomically";
-
-export const RELEASE_STEPS = ["pack", "audio", "verify"] as const;
-export type ReleaseStep = (typeof RELEASE_STEPS)[number];
 
 /** Writes and verifies the files of a release. Apps see none of it until `activateRelease`. */
 export async function prepareRelease(
   releaseDirectory: string,
   content: PackContent,
   readClip: ClipReader,
-  onStep?: (step: ReleaseStep) => void,
+  onProgress?: ProgressReporter,
 ): Promise<Manifest> {
-  onStep?.("pack");
+  onProgress?.({ step: "pack" });
   const url = `/content/${content.version}.db`;
   const packFile = await writePackFile(path.join(releaseDirectory, url), content);
 
-  onStep?.("audio");
+  onProgress?.({ step: "audio" });
   const audioIds = content.entries.flatMap((entry) => entry.audioId ?? []);
   const manifest: Manifest = {
     version: content.version,
@@ -36,7 +34,7 @@ export async function prepareRelease(
     audioPack: await writeAudioFiles(releaseDirectory, audioIds, readClip),
   };
 
-  onStep?.("verify");
+  onProgress?.({ step: "verify" });
   await verifyRelease(releaseDirectory, manifest);
   return manifest;
 }

@@ -8,7 +8,7 @@ import type { Manifest } from "@/core/api/manifest";
 import { computeAudioId } from "@/server/audio/convert-audio";
 import { writeFileAtomically } from "./write-file-atomically";
 
-export type ClipReader = (audioId: string) => Promise<Buffer>;
+export type ClipReader = (audioId: string) => Promise<Buffer | null>;
 
 const WRITE_CONCURRENCY = 8;
 // A DOS timestamp is in local time, so a local date gives the same bytes in every time zone.
@@ -41,7 +41,10 @@ export async function writeAudioFiles(
   return { url: `/audio/${zipName}`, sizeBytes: (await stat(zipPath)).size };
 }
 
-async function writeClip(audioDirectory: string, audioId: string, mp3Bytes: Buffer): Promise<void> {
+async function writeClip(audioDirectory: string, audioId: string, mp3Bytes: Buffer | null): Promise<void> {
+  if (mp3Bytes === null) {
+    throw new Error(`Clip not found: audioId=${audioId}`);
+  }
   const actualId = computeAudioId(mp3Bytes);
   if (actualId !== audioId) {
     throw new Error(`Clip checksum mismatch: expected=${audioId}, actual=${actualId}`);

@@ -3,7 +3,7 @@ import { toLocalDate } from "@/core/dates/local-date";
 import type { LexiconEntry } from "@/core/lexicon/entry";
 import { listSchedule } from "@/core/schedule/schedule-queries";
 import { readReferenceContent } from "@/server/content/read-reference-content";
-import { activateRelease, deleteSupersededFiles } from "./activate-release";
+import { activateRelease } from "./activate-release";
 import { prepareRelease } from "./prepare-release";
 import { queryPack, readManifest } from "./read-release";
 import type { ClipReader } from "./write-audio-files";
@@ -24,6 +24,5 @@ export async function writeNextRelease(
   };
   const manifest = await prepareRelease(releaseDirectory, content, readClip);
   await activateRelease(releaseDirectory, manifest);
-  await deleteSupersededFiles(releaseDirectory, manifest);
   return manifest;
 }

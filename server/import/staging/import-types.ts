@@ -1,12 +1,15 @@
+import type { LexiconField } from "@/server/import/lexicon-fields";
 import type { RowErrorCode } from "@/server/import/row-error";
 import type { TextEncoding } from "@/server/import/table";
 import type { ColumnMapping } from "@/server/import/table-layout";
 
 export type ImportStatus = "uploaded" | "previewed" | "applied" | "undone";
 
-export const OUTCOMES = ["new", "changed", "unchanged", "invalid"] as const;
+export const ITEM_OUTCOMES = ["new", "changed", "unchanged"] as const;
+export type ItemOutcome = (typeof ITEM_OUTCOMES)[number];
+
+export const OUTCOMES = [...ITEM_OUTCOMES, "invalid"] as const;
 export type Outcome = (typeof OUTCOMES)[number];
-export type ItemOutcome = Exclude<Outcome, "invalid">;
 
 export interface ImportSettings {
   encoding: TextEncoding;
@@ -15,11 +18,16 @@ export interface ImportSettings {
   hasHeader: boolean;
 }
 
-/** The top of a table, for mapping its columns. */
+export interface SampleColumn {
+  header: string;
+  /** The column's first distinct values, shortened. */
+  values: string[];
+  field: LexiconField | null;
+}
+
+/** What an editor needs to see of a table to map its columns. */
 export interface TableSample {
-  headers: string[];
-  rows: string[][];
-  mapping: ColumnMapping;
+  columns: SampleColumn[];
 }
 
 export interface ImportSummary {
