@@ -1,0 +1,15 @@
+import { router } from "expo-router";
+import { openEntry } from "@/src/features/entry/open-entry";
+import type { NoteKey } from "./note-queries";
+
+export function openNote({ type, id }: NoteKey): void {
+  router.push({ pathname: "/note/[targetType]/[targetId]", params: { targetType: type, targetId: id } });
+}
+
+export function openNoteTarget({ type, id }: NoteKey): void {
+  if (type === "entry") {
+    openEntry(id);
+  } else {
+    router.push({ pathname: "/guide/[sectionId]", params: { sectionId: id } });
+  }
+}
