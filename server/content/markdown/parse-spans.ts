@@ -5,6 +5,7 @@ import { MarkdownError } from "./markdown-error";
 
 const TRANSLATION_SEPARATOR = " = ";
 const MARKER_WITH_CONTEXT = /.{0,30}[*_].*/s;
+const NAMED_HTML_ENTITY = /&[a-z]+;/i;
 
 /** Converts inline tokens. Emphasis marks Zazaki text. */
 export function parseSpans(tokens: Token[], style: Omit<Span, "text"> = {}): Span[] {
@@ -18,17 +19,25 @@ export function parseSpans(tokens: Token[], style: Omit<Span, "text"> = {}): Spa
         return { text: token.text, ...style };
       case "br":
         return { text: " ", ...style };
-      case "text": {
-        const unmatchedMarker = MARKER_WITH_CONTEXT.exec(token.raw);
-        if (unmatchedMarker !== null) {
-          throw new MarkdownError("unmatched_marker", unmatchedMarker[0]);
-        }
+      case "text":
+        assertPlainText(token.raw);
         return { text: token.text.replace(/[ \t\n]+/g, " "), ...style };
-      }
       default:
         throw new MarkdownError("unsupported_syntax", token.raw);
     }
   });
+}
+
+/** Throws for markup that marked leaves in a text token, where the app would show it literally. */
+function assertPlainText(source: string): void {
+  const unmatchedMarker = MARKER_WITH_CONTEXT.exec(source);
+  if (unmatchedMarker !== null) {
+    throw new MarkdownError("unmatched_marker", unmatchedMarker[0]);
+  }
+  const namedEntity = NAMED_HTML_ENTITY.exec(source);
+  if (namedEntity !== null) {
+    throw new MarkdownError("unsupported_syntax", namedEntity[0]);
+  }
 }
 
 /** Converts the block tokens inside a list item or quotation, which must all be paragraphs. */
