@@ -1,5 +1,6 @@
 import type { SqlReader } from "@/core/sql-database";
 import { getSortKey } from "@/core/text/alphabet";
+import { takeDistinctEntries } from "./merge-tiers";
 import { RESULT_COLUMNS } from "./result-columns";
 import { PRIMARY_TERM_KINDS, TERM_KINDS } from "./search-schema";
 import { MAX_RESULT_COUNT, type SearchDirection, type SearchResult } from "./search-types";
@@ -22,7 +23,7 @@ const PREFIX_HITS = `
   ORDER BY length, sort_key, entry_number LIMIT ${MAX_RESULT_COUNT}`;
 
 /** Returns the exact tier followed by the prefix tier. */
-export function findDirectMatches(
+export async function findDirectMatches(
   pack: SqlReader,
   query: WordForm,
   direction: SearchDirection,
@@ -32,11 +33,12 @@ export function findDirectMatches(
   const exactOnlyKind = direction === "tr_zza" ? TERM_KINDS.wholeSense : null;
   const exactParameters = [getSortKey(spelling), kind, exactOnlyKind, key.length, key];
   const prefixParameters = [kind, kind, key.length, key, key + MAX_CODE_POINT, key.length];
-  return pack.getAllAsync(
+  const matches = await pack.getAllAsync<SearchResult>(
     `SELECT ${RESULT_COLUMNS[direction]}, hit.tier AS matchKind, NULL AS derivation
      FROM (SELECT * FROM (${EXACT_HITS}) UNION ALL SELECT * FROM (${PREFIX_HITS})) AS hit
      CROSS JOIN entry ON entry.number = hit.entry_number
      ORDER BY hit.length, hit.order_key, hit.entry_number`,
     [...exactParameters, ...prefixParameters],
   );
+  return takeDistinctEntries(matches, MAX_RESULT_COUNT);
 }

@@ -1,8 +1,8 @@
 import { distance } from "fastest-levenshtein";
 import type { SqlReader } from "@/core/sql-database";
-import { RESULT_COLUMNS } from "./result-columns";
+import { findEntriesByKeys } from "./find-entries-by-keys";
 import { PRIMARY_TERM_KINDS, type TermKind } from "./search-schema";
-import { MAX_RESULT_COUNT, type SearchDirection, type SearchResult } from "./search-types";
+import { type SearchDirection, type SearchResult } from "./search-types";
 import { getLetterMask, getMaxEditDistance, listSegmentProbes } from "./segments";
 
 /** Returns the entries with a term within the allowed edit distance of `queryKey`, by length and then alphabet. */
@@ -11,23 +11,8 @@ export async function findNearMatches(
   queryKey: string,
   direction: SearchDirection,
 ): Promise<SearchResult[]> {
-  const kind = PRIMARY_TERM_KINDS[direction];
-  const nearKeys = await findNearKeys(pack, queryKey, kind);
-  if (nearKeys.length === 0) {
-    return [];
-  }
-  return pack.getAllAsync(
-    `SELECT ${RESULT_COLUMNS[direction]}, 'near' AS matchKind, NULL AS derivation
-     FROM (
-       SELECT min(format('%04d', length) || sort_key) AS order_key, entry_number, position
-       FROM json_each(?) AS near_key
-       CROSS JOIN term ON kind = ? AND length = length(near_key.value) AND term.key = near_key.value
-       GROUP BY entry_number ORDER BY order_key, entry_number LIMIT ${MAX_RESULT_COUNT}
-     ) AS hit
-     CROSS JOIN entry ON entry.number = hit.entry_number
-     ORDER BY hit.order_key, hit.entry_number`,
-    [JSON.stringify(nearKeys), kind],
-  );
+  const nearKeys = await findNearKeys(pack, queryKey, PRIMARY_TERM_KINDS[direction]);
+  return findEntriesByKeys(pack, nearKeys, direction, { matchKind: "near", derivation: null });
 }
 
 /** Narrows the keys by segment and letter mask in SQL, and computes the edit distance of the few that remain. */

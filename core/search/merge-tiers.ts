@@ -1,11 +1,11 @@
 import { MAX_RESULT_COUNT, type SearchResult } from "./search-types";
 
 /** A short query has hundreds of prefix matches, which would otherwise leave no row for the derived tier. */
-const RESERVED_DERIVED_COUNT = 10;
+export const RESERVED_DERIVED_COUNT = 10;
 
 /** Returns the first `count` results that belong to distinct entries. */
-export function takeDistinctEntries(results: SearchResult[], count: number): SearchResult[] {
-  const resultsById = new Map<string, SearchResult>();
+export function takeDistinctEntries<Result extends { id: string }>(results: Result[], count: number): Result[] {
+  const resultsById = new Map<string, Result>();
   for (const result of results) {
     if (resultsById.size < count && !resultsById.has(result.id)) {
       resultsById.set(result.id, result);

@@ -9,7 +9,7 @@ import { createEntry, openTestPack } from "@/dev/testing/test-pack";
 import { searchEntries } from "./search-entries";
 
 // Few letters make collisions frequent. No inflection, dialect or stemming rule applies to these.
-const letter = fc.constantFrom("f", "l", "s", "ş");
+const letter = fc.constantFrom("f", "1", "s", "ş");
 const word = fc.string({ unit: letter, minLength: 1, maxLength: 10 });
 const phrase = fc.array(word, { minLength: 1, maxLength: 2 }).map((words) => words.join(" "));
 const sense = fc.array(phrase, { minLength: 1, maxLength: 2 }).map((equivalents) => equivalents.join(", "));
@@ -23,7 +23,11 @@ const entries = sortBy(
   fc.sample(entryFields, { seed: 1, numRuns: 400 }).map((fields, index) => createEntry(`id${index}`, "", fields)),
   [(entry) => getSortKey(entry.headword), "id"],
 );
-const pack = openTestPack({ entries });
+const packs = {
+  // Distinct meanings keep the Zazaki derived tier empty. It has its own tests.
+  zza_tr: openTestPack({ entries: entries.map((entry) => ({ ...entry, senses: [entry.id] })) }),
+  tr_zza: openTestPack({ entries }),
+};
 
 function listTerms(listSources, separator) {
   return entries.flatMap((entry) =>
@@ -85,7 +89,7 @@ function createMistypedTerm(direction) {
 test.each(["zza_tr", "tr_zza"])("returns what a scan of every entry returns in direction %s", async (direction) => {
   await fc.assert(
     fc.asyncProperty(fc.oneof(word, createMistypedTerm(direction)), async (query) => {
-      const results = await searchEntries(pack, query, direction);
+      const results = await searchEntries(packs[direction], query, direction);
 
       expect(results.map(({ id, matchKind }) => ({ id, matchKind }))).toEqual(scanEntries(query, direction));
     }),

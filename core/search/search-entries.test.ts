@@ -7,7 +7,7 @@ async function listMatches(entries, query, direction = "zza_tr") {
 }
 
 function createEntries(...headwords) {
-  return headwords.map((headword) => createEntry(headword, "anlam"));
+  return headwords.map((headword, index) => createEntry(headword, `anlam${index}`));
 }
 
 function createNumberedEntries(count, headword, getSense) {
@@ -71,7 +71,7 @@ describe("tiers", () => {
 
   test.each([
     ["fek", "fel", []],
-    ["verg", "velg", ["verg: near"]],
+    ["verg", "vesg", ["verg: near"]],
     ["ferheng", "felhemg", []],
     ["wendekar", "weldetar", ["wendekar: near"]],
     ["wendekar", "weldetal", []],

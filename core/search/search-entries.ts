@@ -1,13 +1,16 @@
 import type { SqlReader } from "@/core/sql-database";
 import { findDirectMatches } from "./find-direct-matches";
 import { findNearMatches } from "./find-near-matches";
-import { findWordInSenses } from "./find-word-in-senses";
+import { findTurkishDerivations } from "./find-turkish-derivations";
 import { mergeTiers, takeDistinctEntries } from "./merge-tiers";
 import { MAX_RESULT_COUNT, type SearchDirection, type SearchResult } from "./search-types";
 import { toWordForm } from "./word-form";
+import { findZazakiDerivations } from "./zazaki/find-zazaki-derivations";
 
 /** No headword or sense has more letters, so a longer query is answered without reading the pack. */
 const MAX_KEY_LENGTH = 1000;
+
+const DERIVATION_FINDERS = { zza_tr: findZazakiDerivations, tr_zza: findTurkishDerivations };
 
 export interface MatchCounts {
   exactCount: number;
@@ -24,8 +27,8 @@ export async function searchEntries(
   if (form.key === "" || form.key.length > MAX_KEY_LENGTH) {
     return [];
   }
-  const directMatches = takeDistinctEntries(await findDirectMatches(pack, form, direction), MAX_RESULT_COUNT);
-  const derivedMatches = direction === "tr_zza" ? await findWordInSenses(pack, form) : [];
+  const directMatches = await findDirectMatches(pack, form, direction);
+  const derivedMatches = await DERIVATION_FINDERS[direction](pack, form, directMatches.filter(isExactMatch));
   const results = mergeTiers(directMatches, derivedMatches);
   if (results.length === MAX_RESULT_COUNT) {
     return results;

@@ -23,6 +23,8 @@ export const PRIMARY_TERM_KINDS: Record<SearchDirection, TermKind> = {
  * - `position` is the index of the term's source in the entry's senses, or in its headword followed by its variants.
  * - `min_prefix_length` is the length of the shortest prefix that no better-ranked term of the entry shares. It lets a
  *   prefix query return each entry once without grouping, and therefore stop at its limit.
+ * - `dialect_group.term_keys` lists the keys of the Zazaki terms with that dialect key, separated by spaces.
+ * - `phrase_start.key` is the key of a Zazaki term of several words, without its last word.
  */
 export const SEARCH_SCHEMA = `
   CREATE TABLE term (
@@ -49,6 +51,8 @@ export const SEARCH_SCHEMA = `
     key TEXT NOT NULL,
     PRIMARY KEY (kind, length, segment_index, segment, letter_mask, key)
   ) WITHOUT ROWID;
+  CREATE TABLE dialect_group (dialect_key TEXT PRIMARY KEY, term_keys TEXT NOT NULL) WITHOUT ROWID;
+  CREATE TABLE phrase_start (key TEXT PRIMARY KEY) WITHOUT ROWID;
   CREATE TABLE sense_word (
     key TEXT NOT NULL,
     sense_length INTEGER NOT NULL,

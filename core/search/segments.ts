@@ -2,7 +2,10 @@ import type { TextRange } from "@/core/text/find-words";
 
 const MIN_LENGTH_FOR_ONE_EDIT = 4;
 const MIN_LENGTH_FOR_TWO_EDITS = 8;
-const LETTER_MASK_BIT_COUNT = 31;
+const KEY_TO_SEGMENT_RATIO = 5;
+// SQLite stores an integer of up to 47 bits in 6 bytes.
+const LETTER_BIT_COUNT = 26;
+const REPEATED_LETTER_BIT_COUNT = 21;
 
 /** A row of `term_segment` to look for. */
 type SegmentProbe = [keyLength: number, segmentIndex: number, segment: string];
@@ -23,15 +26,10 @@ export function listSegmentRanges(keyLength: number): TextRange[] {
   if (keyLength + 1 < MIN_LENGTH_FOR_ONE_EDIT) {
     return [];
   }
-  const segmentCount = keyLength + 2 < MIN_LENGTH_FOR_TWO_EDITS ? 2 : 3;
-  const ranges: TextRange[] = [];
-  for (let index = 0; index < segmentCount; index++) {
-    ranges.push({
-      start: Math.floor((index * keyLength) / segmentCount),
-      end: Math.floor(((index + 1) * keyLength) / segmentCount),
-    });
-  }
-  return ranges;
+  // The last segment is the longest, because thousands of keys share an ending such as "kerdene" or "mak".
+  const size = keyLength < MIN_LENGTH_FOR_ONE_EDIT ? 1 : Math.max(2, Math.floor(keyLength / KEY_TO_SEGMENT_RATIO));
+  const starts = keyLength + 2 < MIN_LENGTH_FOR_TWO_EDITS ? [0, size] : [0, size, 2 * size];
+  return starts.map((start, index) => ({ start, end: starts[index + 1] ?? keyLength }));
 }
 
 /**
@@ -54,11 +52,17 @@ export function listSegmentProbes(queryKey: string, maxDistance: number): Segmen
   return probes;
 }
 
-/** Returns the set of letters in `key` as a bit mask. One edit sets at most one bit and clears at most one. */
+/** Returns a bit for each letter of `key`, and another if it repeats. One edit sets at most one bit and clears at most one. */
 export function getLetterMask(key: string): number {
-  let mask = 0;
+  let letters = 0;
+  let repeatedLetters = 0;
   for (let index = 0; index < key.length; index++) {
-    mask |= 1 << (key.charCodeAt(index) % LETTER_MASK_BIT_COUNT);
+    const code = key.charCodeAt(index);
+    if (key.indexOf(key.charAt(index)) === index) {
+      letters |= 1 << (code % LETTER_BIT_COUNT);
+    } else {
+      repeatedLetters |= 1 << (code % REPEATED_LETTER_BIT_COUNT);
+    }
   }
-  return mask;
+  return letters + repeatedLetters * 2 ** LETTER_BIT_COUNT;
 }

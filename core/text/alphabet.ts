@@ -21,8 +21,13 @@ export function toSpelling(text: string): string {
 
 /** Returns a string whose code unit order is the alphabet order of `text`. Punctuation is ignored. */
 export function getSortKey(text: string): string {
+  return getSpellingSortKey(toSpelling(text));
+}
+
+/** `getSortKey` for a result of `toSpelling`. */
+export function getSpellingSortKey(spelling: string): string {
   let sortKey = "";
-  for (const character of toSpelling(text)) {
+  for (const character of spelling) {
     sortKey += SORT_CHARACTERS.get(character) ?? getFoldedSortCharacter(character);
   }
   return sortKey;
