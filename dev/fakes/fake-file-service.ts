@@ -7,6 +7,7 @@ export interface BlobStorage {
   get(path: string): Blob | undefined | Promise<Blob | undefined>;
   set(path: string, blob: Blob): unknown;
   delete(path: string): unknown;
+  /** Their order stands in for the age of the files. */
   keys(): Iterable<string> | Promise<Iterable<string>>;
 }
 

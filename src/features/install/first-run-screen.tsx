@@ -11,8 +11,9 @@ import { useRuntime } from "@/src/lib/runtime";
 import { MAX_CONTENT_WIDTH, usePalette } from "@/src/lib/theme/theme";
 import { DownloadControls, RetryControls } from "./download/download-controls";
 import type { FailureCause } from "./download/download-error";
+import { getRemotePack } from "./download/remote-files";
 import { FirstRunHero } from "./first-run-hero";
-import { getRemotePack, hasInstalledBefore } from "./install-pack";
+import { hasInstalledBefore } from "./install-pack";
 import { useManifestRequest, useStoredManifest } from "./use-manifest";
 import { usePackDownload } from "./use-pack-download";
 

@@ -8,37 +8,25 @@ import type { Runtime } from "@/src/lib/runtime";
 import type { FileService } from "@/src/lib/services/file-service";
 import type { Services } from "@/src/lib/services/services";
 import { computeSha256 } from "./download/compute-sha256";
+import { downloadAndVerify } from "./download/download-and-verify";
 import { DownloadError } from "./download/download-error";
-import { downloadInRanges, type RemoteFile } from "./download/download-in-ranges";
 import type { InstallOptions } from "./download/download-store";
-import { refreshManifest } from "./latest-manifest";
+import { getRemotePack } from "./download/remote-files";
+import { isNewerRelease, refreshManifest } from "./latest-manifest";
 
-const DOWNLOAD_DIRECTORY = "pack-download";
 const INSTALLED_AT_PATH = "install/installed-at.txt";
 
-export function getRemotePack({ url, sizeBytes, sha256 }: Manifest): RemoteFile {
-  return { url, sizeBytes, directory: DOWNLOAD_DIRECTORY, path: `${DOWNLOAD_DIRECTORY}/${sha256}.db` };
-}
-
-/** Installs the server's latest pack if it is newer than the active one. Termination at any step leaves a working pack. */
+/** Installs the server's pack if it is newer than the active one. Termination at any step leaves a working pack. */
 export async function installPack(runtime: Runtime, options: InstallOptions): Promise<void> {
   const manifest = await refreshManifest(runtime, options.signal);
-  if (manifest.version <= (runtime.packStore.getState().activePack?.info.version ?? 0)) {
+  if (!isNewerRelease(manifest, runtime.packStore.getState().activePack?.info)) {
     return;
   }
   if (manifest.schemaVersion !== PACK_SCHEMA_VERSION) {
     throw new DownloadError("unsupported_schema", `Unsupported manifest: schemaVersion=${manifest.schemaVersion}`);
   }
   const file = getRemotePack(manifest);
-  await downloadInRanges(runtime.services, file, options);
-
-  options.onProgress({ status: "installing" });
-  try {
-    await verifyPack(runtime.services, file.path, manifest);
-  } catch (cause) {
-    await runtime.services.files.deleteFile(file.path);
-    throw new DownloadError("corrupt", `Verification failed: url=${file.url}, cause=${String(cause)}`, { cause });
-  }
+  await downloadAndVerify(runtime.services, file, options, () => verifyPack(runtime.services, file.path, manifest));
   await activatePack(runtime, file.path, manifest.version);
 }
 

@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { type Manifest, MANIFEST_PATH, manifestSchema } from "@/core/api/manifest";
+import type { PackInfo } from "@/core/pack/pack-info";
 import { parseJson } from "@/src/lib/parse-json";
 import type { Runtime } from "@/src/lib/runtime";
 import { requestServer } from "@/src/lib/server-request";
@@ -30,6 +31,10 @@ export async function readLastCheck(files: FileService): Promise<ManifestCheck |
   }
   const text = new TextDecoder().decode(await files.readBytes(LAST_CHECK_PATH));
   return manifestCheckSchema.safeParse(parseJson(text)).data ?? null;
+}
+
+export function isNewerRelease(manifest: Manifest, installedPack: PackInfo | null | undefined): boolean {
+  return manifest.version > (installedPack?.version ?? 0);
 }
 
 async function fetchManifest(services: Services, signal?: AbortSignal): Promise<Manifest> {

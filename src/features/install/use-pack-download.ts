@@ -1,11 +1,22 @@
 import memoize from "lodash/memoize";
 import { useStore } from "zustand";
+import { i18n } from "@/src/lib/i18n/i18n";
 import { type Runtime, useRuntime } from "@/src/lib/runtime";
+import { showSnackbar } from "@/src/lib/snackbar-store";
 import { createDownloadStore, type Download } from "./download/download-store";
 import { installPack } from "./install-pack";
 
-const getPackDownloadStore = memoize((runtime: Runtime) => createDownloadStore(runtime, installPack));
+const getPackDownloadStore = memoize((runtime: Runtime) =>
+  createDownloadStore(runtime, async (options) => {
+    const isUpdate = runtime.packStore.getState().activePack !== null;
+    await installPack(runtime, options);
+    if (isUpdate) {
+      showSnackbar({ message: i18n.t("update.installed") });
+    }
+  }),
+);
 
+/** Returns the one download that the first run, the update banner and Settings share. */
 export function usePackDownload(): Download {
   return useStore(getPackDownloadStore(useRuntime()));
 }

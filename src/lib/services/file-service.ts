@@ -15,8 +15,11 @@ export interface FileDownloadOptions {
 }
 
 export class HttpStatusError extends Error {
+  readonly status: number;
+
   constructor(url: string, status: number) {
     super(`Unexpected HTTP status: url=${url}, status=${status}`);
+    this.status = status;
   }
 }
 
@@ -25,7 +28,7 @@ export class HttpStatusError extends Error {
  * on an update. Writing creates the parent directory and replaces an existing file.
  */
 export interface FileService {
-  /** Returns an empty list when `directory` does not exist. */
+  /** Returns the oldest file first, and an empty list when `directory` does not exist. */
   listFiles(directory: string): Promise<StoredFile[]>;
   /** Returns 0 when `path` does not exist. */
   getFileSize(path: string): Promise<number>;

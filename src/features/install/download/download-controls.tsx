@@ -7,10 +7,10 @@ import { Button } from "@/src/lib/components/button";
 import { formatBytes } from "@/src/lib/i18n/format";
 import { useRuntime } from "@/src/lib/runtime";
 import type { FailureCause } from "./download-error";
-import type { RemoteFile } from "./download-in-ranges";
 import { DownloadProgressView } from "./download-progress-view";
 import type { Download } from "./download-store";
 import { FailureBanner } from "./failure-banner";
+import type { RemoteFile } from "./remote-files";
 
 /** Shows the state of the download of `file`, above the one button that applies to that state. */
 export function DownloadControls({ file, download }: { file: RemoteFile; download: Download }): ReactNode {

@@ -5,19 +5,11 @@ import type { Services } from "@/src/lib/services/services";
 import { DownloadError, RESERVED_BYTES } from "./download-error";
 import { downloadServerFile } from "./download-server-file";
 import type { InstallOptions } from "./download-store";
+import type { RemoteFile } from "./remote-files";
 
 // An interruption loses at most one range, and appending one is the longest that a download blocks the screen.
 const RANGE_BYTES = 2_000_000;
 const HTML_PREFIX_BYTES = 64;
-
-export interface RemoteFile {
-  url: string;
-  sizeBytes: number;
-  /** Holds this download only. */
-  directory: string;
-  /** The file in `directory`. Its name must identify the content, so that a resume never joins two different files. */
-  path: string;
-}
 
 /**
  * Downloads `file`, continuing from the bytes that are already at its path. The system's resume data is not used,
@@ -39,9 +31,8 @@ export async function downloadInRanges(
   const { files } = services;
   await deleteFiles(files, file.directory, file.path);
   let offset = await files.getFileSize(file.path);
-  await checkAvailableSpace(files, file.sizeBytes - offset);
-
   while (offset < file.sizeBytes) {
+    await checkAvailableSpace(files, file.sizeBytes - offset);
     const length = Math.min(RANGE_BYTES, file.sizeBytes - offset);
     reportProgress(offset);
     await downloadRange(services, file, {

@@ -31,7 +31,7 @@ export function isInProgress(state: DownloadState): state is DownloadProgress {
 /** Returns the state machine of `install`, which keeps running when the user leaves the screen that started it. */
 export function createDownloadStore(
   runtime: Runtime,
-  install: (runtime: Runtime, options: InstallOptions) => Promise<void>,
+  install: (options: InstallOptions) => Promise<void>,
 ): StoreApi<Download> {
   let controller = new AbortController();
   const store = createStore<Download>((_set, get) => ({
@@ -49,7 +49,7 @@ export function createDownloadStore(
     let finalState: DownloadState = { status: "idle" };
     store.setState({ state: { status: "connecting" } });
     try {
-      await install(runtime, { signal, onProgress: (state) => store.setState({ state }) });
+      await install({ signal, onProgress: (state) => store.setState({ state }) });
     } catch (error) {
       if (!signal.aborted) {
         logError(error);

@@ -1,4 +1,5 @@
 import { Directory, File, FileMode, Paths } from "expo-file-system";
+import sortBy from "lodash/sortBy";
 import { type ByteRange, type FileDownloadOptions, type FileService, HttpStatusError } from "../file-service";
 
 // expo-file-system reports an HTTP status only in its error message, with a colon on Android and without one on iOS.
@@ -8,7 +9,10 @@ export const phoneFileService: FileService = {
   async listFiles(directoryPath) {
     const directory = new Directory(Paths.document, directoryPath);
     const files = directory.exists ? directory.list().filter((item) => item instanceof File) : [];
-    return files.map((file) => ({ path: `${directoryPath}/${file.name}`, sizeBytes: file.size }));
+    return sortBy(files, "lastModified").map((file) => ({
+      path: `${directoryPath}/${file.name}`,
+      sizeBytes: file.size,
+    }));
   },
   async getFileSize(path) {
     const file = getFile(path);

@@ -1,0 +1,27 @@
+import { useEffect } from "react";
+import { useAppStateChange } from "@/src/lib/hooks/use-app-state-change";
+import { logError } from "@/src/lib/log";
+import { useIsOnline } from "@/src/lib/network";
+import { useRuntime } from "@/src/lib/runtime";
+import { checkForUpdateIfDue } from "./check-for-update";
+import { deleteStaleDownloads } from "./delete-stale-downloads";
+
+/** Runs a due update check at launch, on a return to the foreground and when the device goes online. */
+export function useUpdateCheck(): void {
+  const runtime = useRuntime();
+  const isOnline = useIsOnline();
+
+  useEffect(() => {
+    deleteStaleDownloads(runtime.services.files).catch(logError);
+  }, [runtime]);
+
+  useEffect(() => {
+    checkForUpdateIfDue(runtime).catch(logError);
+  }, [runtime, isOnline]);
+
+  useAppStateChange((isActive) => {
+    if (isActive) {
+      checkForUpdateIfDue(runtime).catch(logError);
+    }
+  });
+}
