@@ -48,7 +48,7 @@ export const COMMON_MESSAGES = defineMessages({
       conjunction: "bağlaç",
       interjection: "ünlem",
       particle: "parçacık",
-      phrase: "söz öbeği",
+      phrase: "kalıp söz",
       proverb: "atasözü",
       affix: "ek",
       abbreviation: "kısaltma",

@@ -1,7 +1,9 @@
 import type { FastifyInstance } from "fastify";
 import type { AdminOptions } from "./admin-options";
+import { registerCalendarRoutes } from "./calendar/calendar-routes";
 import { registerEntryActionRoutes } from "./entries/entry-action-routes";
 import { registerEntryRoutes } from "./entries/entry-routes";
+import { registerGuideRoutes } from "./guide/guide-routes";
 import { registerReleaseRoutes } from "./releases/release-routes";
 import { registerReviewRoutes } from "./review/review-routes";
 import { registerTransferRoutes } from "./transfer/transfer-routes";
@@ -11,6 +13,8 @@ export function registerSectionRoutes(admin: FastifyInstance, options: AdminOpti
   registerReviewRoutes(admin, options);
   registerEntryRoutes(admin, options);
   registerEntryActionRoutes(admin, options);
+  registerGuideRoutes(admin, options);
+  registerCalendarRoutes(admin, options);
   registerTransferRoutes(admin, options);
   registerReleaseRoutes(admin, options);
 }

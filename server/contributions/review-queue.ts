@@ -1,7 +1,7 @@
-import { sql } from "kysely";
+import { type SelectQueryBuilder, sql } from "kysely";
 import type { Contribution, ContributionKind } from "@/core/api/contribution";
 import type { Recording } from "@/server/audio/recording";
-import type { Database } from "@/server/database/database";
+import type { Database, Tables } from "@/server/database/database";
 
 /** What an editor sees of a contribution. The device id is not part of it. */
 export interface PendingContribution extends Omit<Contribution, "deviceId"> {
@@ -69,19 +69,20 @@ export function listQueueItems(database: Database, { kind, offset, limit }: Queu
     .execute();
 }
 
-/** Lists the pending contributions in the group of `contributionId`, oldest first; empty once it is reviewed. */
+/** Selects the pending contributions in the group of `contributionId`; none once that contribution is reviewed. */
+export function selectPendingGroup(
+  database: Database,
+  contributionId: string,
+): SelectQueryBuilder<Tables, "contribution", object> {
+  const pendingRows = database.selectFrom("contribution").where("status", "=", "sent");
+  return pendingRows.where("groupKey", "=", pendingRows.select("groupKey").where("id", "=", contributionId));
+}
+
+/** Lists the group of `contributionId`, oldest first. */
 export function listGroupMembers(database: Database, contributionId: string): Promise<PendingContribution[]> {
-  const groupKey = database
-    .selectFrom("contribution")
-    .select("groupKey")
-    .where("id", "=", contributionId)
-    .where("status", "=", "sent");
-  return database
-    .selectFrom("contribution")
+  return selectPendingGroup(database, contributionId)
     .leftJoin("pendingRecording", "contributionId", "id")
     .select(PENDING_COLUMNS)
-    .where("groupKey", "=", groupKey)
-    .where("status", "=", "sent")
     .orderBy("receivedAt")
     .orderBy("id")
     .execute();

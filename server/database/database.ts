@@ -5,7 +5,7 @@ import type { ContributionTables } from "./contribution-tables";
 import type { DictionaryTables } from "./dictionary-tables";
 import type { EditorTables } from "./editor-tables";
 
-type Tables = ContributionTables & DictionaryTables & EditorTables;
+export type Tables = ContributionTables & DictionaryTables & EditorTables;
 
 /** A connection pool or a transaction. */
 export type Database = Kysely<Tables>;

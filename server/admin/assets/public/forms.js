@@ -1,19 +1,16 @@
 /* global document, window */
 // Conveniences for the back office's forms. Every page also works without this script.
 
-let hasUnsavedInput = document.querySelector('[aria-invalid="true"]') !== null;
+// A form that was sent back with an error holds input that is not saved yet.
+const unsavedForms = new Set(document.querySelectorAll('form:has([role="alert"], [aria-invalid="true"])'));
 
-for (const form of document.querySelectorAll('main form[method="post"]')) {
-  form.addEventListener("input", () => {
-    hasUnsavedInput = true;
-  });
-  form.addEventListener("submit", () => {
-    hasUnsavedInput = false;
-  });
+for (const form of document.querySelectorAll('form[method="post"]')) {
+  form.addEventListener("input", () => unsavedForms.add(form));
+  form.addEventListener("submit", () => unsavedForms.delete(form));
 }
 
 window.addEventListener("beforeunload", (event) => {
-  if (hasUnsavedInput) {
+  if (unsavedForms.size > 0) {
     event.preventDefault();
   }
 });
@@ -31,6 +28,6 @@ for (const key of document.querySelectorAll(".letter-keys button")) {
   key.addEventListener("mousedown", (event) => event.preventDefault());
   key.addEventListener("click", () => {
     control.setRangeText(key.textContent, control.selectionStart, control.selectionEnd, "end");
-    hasUnsavedInput = true;
+    unsavedForms.add(control.form);
   });
 }

@@ -105,12 +105,14 @@ table {
 }
 th,
 td {
-  padding: 12px 16px;
+  padding: 12px clamp(8px, 2.5vw, 16px);
   text-align: left;
 }
 th {
   color: var(--text-muted);
   font-size: 0.875rem;
+}
+thead th {
   white-space: nowrap;
 }
 tbody tr {
@@ -156,5 +158,8 @@ tbody tr {
   height: 1px;
   overflow: hidden;
   clip-path: inset(50%);
+  white-space: nowrap;
+}
+.no-wrap {
   white-space: nowrap;
 }

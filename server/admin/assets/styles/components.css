@@ -156,6 +156,7 @@
   align-items: center;
   padding-block: 56px;
   text-align: center;
+  text-wrap: balance;
 }
 .empty-state > .icon {
   width: 64px;

@@ -106,3 +106,29 @@ summary {
   color: var(--accent);
   font-weight: 600;
 }
+
+@supports (field-sizing: content) {
+  .field > .auto-height {
+    field-sizing: content;
+    resize: none;
+  }
+}
+
+/* The arrow is two triangles, so that it takes its colour from the theme. */
+.field > select {
+  padding-right: 36px;
+  background-image:
+    linear-gradient(45deg, transparent 50%, var(--text-muted) 50%),
+    linear-gradient(-45deg, transparent 50%, var(--text-muted) 50%);
+  background-position:
+    right 21px center,
+    right 16px center;
+  background-size: 5px 5px;
+  background-repeat: no-repeat;
+  appearance: none;
+}
+
+/* A form without fields, which a button elsewhere submits. */
+form:has(> [name="_csrf"]:only-child) {
+  display: none;
+}
