@@ -1,6 +1,8 @@
+import { availableParallelism } from "node:os";
 import helmet from "@fastify/helmet";
 import rateLimit from "@fastify/rate-limit";
 import fastify, { type FastifyInstance } from "fastify";
+import { limitFunction } from "p-limit";
 import { registerBackOffice } from "./admin/back-office";
 import { registerPublicApi } from "./api/public-api";
 import { sendErrorReply } from "./api/send-error-reply";
@@ -33,7 +35,7 @@ export function createServer(configuration: Configuration, database: Database): 
   server.register(registerPublicApi, {
     releaseDirectory,
     store: createPostgresStore(database, releaseDirectory),
-    measureDuration,
+    measureDuration: limitFunction(measureDuration, { concurrency: availableParallelism() }),
   });
   server.register(registerBackOffice, { database, databaseUrl, releaseDirectory });
   return server;

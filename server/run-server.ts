@@ -14,6 +14,12 @@ export async function runServer(configuration: Configuration, database: Database
 
   const { host, port } = configuration;
   const server = createServer(configuration, database);
+  // A request that ends during shutdown would otherwise leave its keep-alive connection open until the timeout.
+  server.addHook("onResponse", async () => {
+    if (!server.server.listening) {
+      server.server.closeIdleConnections();
+    }
+  });
   await server.ready();
   closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MS, logger: server.log }, async ({ err, signal }) => {
     server.log[err === undefined ? "info" : "error"]({ err, signal }, "Shutting down");

@@ -1,5 +1,5 @@
+import { getLimitExpiry, getLimitWindowStart } from "@/core/api/daily-limit";
 import type { ContributionStore, Submission } from "@/server/contributions/contribution-store";
-import { getLimitExpiry, getLimitWindowStart } from "@/server/contributions/daily-limit";
 
 /** Returns a store without editors: every contribution keeps the status `sent`. */
 export function createMemoryStore(): ContributionStore {

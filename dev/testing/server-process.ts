@@ -10,6 +10,7 @@ const PROJECT_DIRECTORY = path.join(__dirname, "../..");
 // The `tsx` executable would start a second process, which a SIGKILL would not reach.
 const NODE_ARGUMENTS = ["--import", "tsx", "server/commands/start-server.ts"];
 const LISTENING_MESSAGE = /Server listening at (http:[^"]+)/;
+const TERMINATION_TIMEOUT_MS = 5000;
 
 export interface ServerProcess extends ServerStorage {
   url: string;
@@ -55,7 +56,8 @@ export async function startServerProcess(): Promise<ServerProcess> {
     },
     async dropDatabaseConnections() {
       await sql`
-        SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE application_name = ${applicationName}
+        SELECT pg_terminate_backend(pid, ${TERMINATION_TIMEOUT_MS})
+        FROM pg_stat_activity WHERE application_name = ${applicationName}
       `.execute(storage.database);
     },
     async close() {

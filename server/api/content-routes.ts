@@ -1,9 +1,8 @@
-import { readFile } from "node:fs/promises";
-import { existsSync } from "node:fs";
 import path from "node:path";
 import fastifyStatic from "@fastify/static";
 import type { FastifyInstance, FastifyReply } from "fastify";
-import { MANIFEST_PATH, manifestSchema } from "@/core/api/manifest";
+import { MANIFEST_PATH } from "@/core/api/manifest";
+import { readManifest } from "@/server/release/read-release";
 import { ApiError } from "./api-error";
 
 export interface ContentRouteOptions {
@@ -24,10 +23,7 @@ export async function registerContentRoutes(
   await server.register(fastifyStatic, { root: path.resolve(releaseDirectory), serve: false });
 
   server.get("/audio/pack.zip", async (_request, reply) => {
-    const manifestPath = path.join(releaseDirectory, MANIFEST_PATH);
-    const manifest = existsSync(manifestPath)
-      ? manifestSchema.parse(JSON.parse(await readFile(manifestPath, "utf8")))
-      : null;
+    const manifest = await readManifest(releaseDirectory);
     if (!manifest?.audioPack) {
       throw new ApiError("not_found", "The current release has no audio pack");
     }

@@ -1,3 +1,4 @@
+import type { MultipartFile, MultipartValue } from "@fastify/multipart";
 import type { FastifyRequest } from "fastify";
 import { CONTRIBUTION_PART_NAME, RECORDING_LIMITS, RECORDING_PART_NAME } from "@/core/api/contribution";
 import { ApiError } from "./api-error";
@@ -23,7 +24,6 @@ export async function readSubmissionBody(request: FastifyRequest): Promise<Submi
   if (!request.isMultipart()) {
     return { fields: request.body, recordingBytes: null };
   }
-  // The parser reads an oversized file to its end before it reports it.
   if (Number(request.headers["content-length"]) > MAX_MULTIPART_SIZE_BYTES) {
     throw createRecordingSizeError();
   }
@@ -40,25 +40,36 @@ async function readMultipartBody(request: FastifyRequest): Promise<SubmissionBod
   const body: SubmissionBody = { fields: undefined, recordingBytes: null };
   for await (const part of request.parts({ limits: MULTIPART_LIMITS })) {
     if (part.type === "file") {
-      body.recordingBytes = await part.toBuffer();
-      if (part.file.truncated) {
-        throw createRecordingSizeError();
-      }
-      if (part.fieldname !== RECORDING_PART_NAME) {
-        throw new ApiError("malformed_request", `The only file part must be named "${RECORDING_PART_NAME}"`);
-      }
+      body.recordingBytes = await readRecordingPart(part);
     } else if (part.fieldname === CONTRIBUTION_PART_NAME) {
-      if (part.valueTruncated) {
-        throw new ApiError("body_too_large", `The "${part.fieldname}" part exceeds ${MAX_JSON_SIZE_BYTES} bytes`);
-      }
-      // The parser has already decoded a part that declares the JSON media type.
-      body.fields = typeof part.value === "string" ? JSON.parse(part.value) : part.value;
+      body.fields = parseContributionPart(part);
     }
   }
   if (body.fields === undefined) {
     throw new ApiError("malformed_request", `The multipart body has no "${CONTRIBUTION_PART_NAME}" part`);
   }
   return body;
+}
+
+async function readRecordingPart(part: MultipartFile): Promise<Buffer> {
+  // Stops a chunked upload at the limit; `toBuffer` alone would read it to its end.
+  part.file.once("limit", () => part.file.destroy(createRecordingSizeError()));
+  const bytes = await part.toBuffer();
+  if (part.file.truncated) {
+    throw createRecordingSizeError();
+  }
+  if (part.fieldname !== RECORDING_PART_NAME) {
+    throw new ApiError("malformed_request", `The only file part must be named "${RECORDING_PART_NAME}"`);
+  }
+  return bytes;
+}
+
+function parseContributionPart({ value, valueTruncated }: MultipartValue): unknown {
+  if (valueTruncated) {
+    throw new ApiError("body_too_large", `The "${CONTRIBUTION_PART_NAME}" part exceeds ${MAX_JSON_SIZE_BYTES} bytes`);
+  }
+  // The parser has already decoded a part that declares the JSON media type.
+  return typeof value === "string" ? JSON.parse(value) : value;
 }
 
 function createRecordingSizeError(): ApiError {

@@ -1,11 +1,11 @@
 import { hash } from "node:crypto";
 import { sql } from "kysely";
 import type { Contribution, ReviewStatus } from "@/core/api/contribution";
+import { getLimitExpiry, getLimitWindowStart } from "@/core/api/daily-limit";
 import { toLowerCaseText } from "@/core/text/alphabet";
 import type { Database } from "@/server/database/database";
 import { checkConnection } from "@/server/database/open-database";
 import type { ContributionStore, Submission, SubmissionResult } from "./contribution-store";
-import { getLimitExpiry, getLimitWindowStart } from "./daily-limit";
 import { withdrawRecordings } from "./withdraw-recordings";
 
 export function createPostgresStore(database: Database, releaseDirectory: string): ContributionStore {
