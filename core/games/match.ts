@@ -19,7 +19,7 @@ export interface MatchGame {
   selectedIds: (string | null)[];
 }
 
-type MatchAction =
+export type MatchAction =
   { type: "selectOption"; entryId: string } | { type: "advanceTime"; durationMs: number } | { type: "startNextRound" };
 
 export type RoundStatus = "open" | "correct" | "incorrect" | "timedOut";

@@ -1,0 +1,1 @@
+export { PuzzleScreen as default } from "@/src/features/games/puzzle/puzzle-screen";

@@ -1,0 +1,1 @@
+export { GuessScreen as default } from "@/src/features/games/guess/guess-screen";

@@ -1,0 +1,32 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { AppText } from "@/src/lib/components/app-text";
+import { formatNumber } from "@/src/lib/i18n/format";
+
+interface Metric {
+  value: number | string;
+  label: string;
+}
+
+/** Large values with their labels, in equal columns. */
+export function MetricRow({ metrics }: { metrics: Metric[] }): ReactNode {
+  return (
+    <View style={styles.row}>
+      {metrics.map(({ value, label }) => (
+        <View key={label} accessible style={styles.metric}>
+          <AppText variant="title" align="center" maxFontSizeMultiplier={1.2}>
+            {typeof value === "number" ? formatNumber(value) : value}
+          </AppText>
+          <AppText variant="secondary" color="textMuted" align="center" maxFontSizeMultiplier={1.5}>
+            {label}
+          </AppText>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", marginHorizontal: -8 },
+  metric: { flex: 1 },
+});
