@@ -13,3 +13,7 @@ export function doRangesOverlap(first: DateRange, second: DateRange): boolean {
 export function isDateInRange(date: LocalDate, range: DateRange): boolean {
   return range.startDate <= date && date <= range.endDate;
 }
+
+export function getYearsRange(firstYear: number, lastYear: number): DateRange {
+  return { startDate: `${firstYear}-01-01`, endDate: `${lastYear}-12-31` };
+}

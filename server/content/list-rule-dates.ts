@@ -7,7 +7,7 @@ import groupBy from "lodash/groupBy";
 import memoize from "lodash/memoize";
 import range from "lodash/range";
 import uniq from "lodash/uniq";
-import { type DateRange, doRangesOverlap } from "@/core/calendar/date-range";
+import { type DateRange, doRangesOverlap, getYearsRange } from "@/core/calendar/date-range";
 import { type DateRule, type MonthDay, WEEKDAYS } from "@/core/calendar/date-rule";
 import { addLocalDays, type LocalDate, toLocalDate } from "@/core/dates/local-date";
 
@@ -23,7 +23,7 @@ const HIJRI_FORMAT = new Intl.DateTimeFormat("en-US", {
 
 /** Returns the date ranges of `rule` that have a day in the years from `firstYear` to `lastYear`, in order. */
 export function listRuleDates(rule: DateRule, firstYear: number, lastYear: number): DateRange[] {
-  const years = { startDate: `${firstYear}-01-01`, endDate: `${lastYear}-12-31` };
+  const years = getYearsRange(firstYear, lastYear);
   // A range that starts in the year before `firstYear` can extend into it.
   return range(firstYear - 1, lastYear + 1)
     .flatMap((year) => listRangesStartingIn(year, rule))
