@@ -20,7 +20,7 @@ export const phoneFileService: FileService = {
   },
   readBytes: async (path, range) => (range === undefined ? getFile(path).bytes() : readRange(getFile(path), range)),
   writeBytes: async (path, bytes) => prepareDestination(path).write(bytes),
-  appendBytes: async (path, bytes) => prepareDestination(path).write(bytes, { append: true }),
+  appendBytes: async (path, bytes) => appendBytes(prepareDestination(path), bytes),
   downloadFile,
   moveFile: (sourcePath, destinationPath) =>
     getFile(sourcePath).move(prepareDestination(destinationPath), { overwrite: true }),
@@ -70,6 +70,19 @@ function readRange(file: File, { offset, length }: ByteRange): Uint8Array<ArrayB
   try {
     handle.offset = offset;
     return handle.readBytes(length);
+  } finally {
+    handle.close();
+  }
+}
+
+/** `File.write` with `append` is avoided: on iOS it reports a full disk as an Objective-C exception. */
+function appendBytes(file: File, bytes: Uint8Array): void {
+  if (!file.exists) {
+    file.create();
+  }
+  const handle = file.open(FileMode.Append);
+  try {
+    handle.writeBytes(bytes);
   } finally {
     handle.close();
   }
