@@ -1,9 +1,6 @@
 import { router } from "expo-router";
+import type { FormParameters } from "./form/form-values";
 
-type ContributionPrefill =
-  | { kind: "missing"; headword: string; headwordLanguage: "zza" | "tr" }
-  | { kind: "correction" | "pronunciation"; entryId: string };
-
-export function openContributionForm(prefill: ContributionPrefill): void {
-  router.push({ pathname: "/contribution/[kind]", params: prefill });
+export function openContributionForm(parameters: FormParameters): void {
+  router.push({ pathname: "/contribution/[kind]", params: parameters });
 }

@@ -1,0 +1,1 @@
+export { ContributionFormScreen as default } from "@/src/features/contribute/form/contribution-form-screen";

@@ -1,0 +1,91 @@
+import { router } from "expo-router";
+import compact from "lodash/compact";
+import { type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { FlatList, Keyboard, View } from "react-native";
+import type { SearchDirection, SearchResult } from "@/core/search/search-types";
+import { formatGrammar } from "@/src/features/entry/format-grammar";
+import { SearchDock } from "@/src/features/search/search-dock";
+import { OPPOSITE_DIRECTIONS, useSearch } from "@/src/features/search/use-search";
+import { Button } from "@/src/lib/components/button";
+import { Chip } from "@/src/lib/components/chip";
+import { EmptyState } from "@/src/lib/components/empty-state";
+import { StackHeader } from "@/src/lib/components/header";
+import { ListRow } from "@/src/lib/components/list-row";
+import { Screen } from "@/src/lib/components/screen";
+import { SectionHeader } from "@/src/lib/components/section-header";
+import { Separator } from "@/src/lib/components/separator";
+import { usePalette } from "@/src/lib/theme/theme";
+
+interface EntryPickerProps {
+  kind: "correction" | "pronunciation";
+}
+
+/** The first step of a form that was opened without an entry. Choosing one sets the route's `entryId`. */
+export function EntryPicker({ kind }: EntryPickerProps): ReactNode {
+  const { t } = useTranslation();
+  const [text, setText] = useState("");
+  const [direction, setDirection] = useState<SearchDirection>("zza_tr");
+  const outcome = useSearch(text, direction);
+  const searchDock = (
+    <SearchDock
+      text={text}
+      direction={direction}
+      onChangeText={setText}
+      onSubmit={() => Keyboard.dismiss()}
+      onSwitchDirection={() => setDirection(OPPOSITE_DIRECTIONS[direction])}
+    />
+  );
+  return (
+    <Screen header={<StackHeader title={t(`contribute.formTitle.${kind}`)} />} footer={searchDock}>
+      {outcome === null ? (
+        <EmptyState
+          icon={kind === "pronunciation" ? "microphone-outline" : "pencil-outline"}
+          title={t(`contribute.picker.title.${kind}`)}
+          message={t("contribute.picker.message")}
+        />
+      ) : (
+        <PickerResults key={outcome.query} kind={kind} results={outcome.results} />
+      )}
+    </Screen>
+  );
+}
+
+function PickerResults({ kind, results }: EntryPickerProps & { results: SearchResult[] }): ReactNode {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  if (results.length === 0) {
+    return (
+      <EmptyState icon="magnify" title={t("search.noMatch")} message={t("contribute.picker.noMatch")}>
+        <Button
+          variant="tonal"
+          label={t("contribute.formTitle.new_word")}
+          onPress={() => router.replace("/contribution/new_word")}
+        />
+      </EmptyState>
+    );
+  }
+  return (
+    <FlatList
+      data={results}
+      keyboardShouldPersistTaps="handled"
+      ListHeaderComponent={<SectionHeader isInList title={t(`contribute.picker.title.${kind}`)} />}
+      ItemSeparatorComponent={Separator}
+      renderItem={({ item }) => (
+        <View style={{ backgroundColor: palette.surface }}>
+          <ListRow
+            hasChevron
+            title={item.headword}
+            titleVariant="listHeadword"
+            subtitle={compact([item.firstSense, formatGrammar(item, t)]).join(" · ")}
+            trailing={
+              kind === "pronunciation" &&
+              item.audioId === null && <Chip label={t("contribute.picker.needsRecording")} />
+            }
+            onPress={() => router.setParams({ entryId: item.id })}
+          />
+        </View>
+      )}
+    />
+  );
+}
