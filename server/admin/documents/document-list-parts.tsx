@@ -12,7 +12,7 @@ interface Change {
 
 export function LastChange({ change }: { change: Change }): ReactNode {
   return (
-    <span className="hint">
+    <span className="hint no-wrap">
       {change.updatedBy}, <RelativeTime time={change.updatedAt} />
     </span>
   );

@@ -184,6 +184,10 @@
   border-radius: 12px;
 }
 
+.rule-kind > label {
+  padding-block: 10px;
+}
+
 .rule-kind:has(input:checked) {
   background: var(--background);
 }
