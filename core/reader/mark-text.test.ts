@@ -12,7 +12,7 @@ const pack = openTestPack({
     createEntry("bîra", "bira"),
     createEntry("çim", "göz"),
     createEntry("dewe", "köy"),
-    createEntry("roje", "gün", { variants: ["roce"] }),
+    createEntry("roje", "gün", { variants: ["roce", "roj"] }),
     createEntry("ıstare", "yıldız"),
     createEntry("qisey", "söz"),
     createEntry("kerdene", "yapmak", { type: "verb" }),
@@ -44,6 +44,18 @@ test.each([
   ["Kerîm'î", "unknown", null],
 ])("marks %s as %s, with the dictionary's spelling %s", async (text, status, dictionarySpelling) => {
   expect(await listWords(text)).toMatchObject([{ text, status, dictionarySpelling }]);
+});
+
+test("does not take a name inside a sentence for another spelling", async () => {
+  expect(await listWords("ez Roza")).toMatchObject([{ status: "exact" }, { status: "unknown" }]);
+});
+
+test("marks another spelling at the start of a sentence", async () => {
+  expect(await listWords("ez. Cim")).toMatchObject([{ status: "exact" }, { status: "other_spelling" }]);
+});
+
+test("derives an inflected form from the headword rather than a variant", async () => {
+  expect(await listWords("rojan")).toMatchObject([{ dictionarySpelling: "roje" }]);
 });
 
 test("lists the entry as spelled before one that only folds to it", async () => {
@@ -80,12 +92,12 @@ test("covers any text with consecutive segments", async () => {
   );
 });
 
-test("marks 5,000 characters in at most four statements", async () => {
+test("marks 5,000 characters in at most three statements", async () => {
   const getAllAsync = jest.fn(pack.getAllAsync);
 
   await markText({ ...pack, getAllAsync }, "".padEnd(5000, "Ez dewe ra qisey kena, Kerîm zî. "));
 
-  expect(getAllAsync.mock.calls.length).toBeLessThanOrEqual(4);
+  expect(getAllAsync.mock.calls.length).toBeLessThanOrEqual(3);
 });
 
 test("refuses more than 5,000 characters", async () => {

@@ -7,7 +7,7 @@ import { MAX_RESULT_COUNT, type SearchDirection, type SearchResult } from "./sea
 import { toWordForm } from "./word-form";
 import { findZazakiDerivations } from "./zazaki/find-zazaki-derivations";
 
-/** No headword or sense has more letters, so a longer query is answered without reading the pack. */
+/** A longer query is a pasted text rather than a headword or sense, and is answered without reading the pack. */
 const MAX_KEY_LENGTH = 1000;
 
 const DERIVATION_FINDERS = { zza_tr: findZazakiDerivations, tr_zza: findTurkishDerivations };

@@ -23,7 +23,7 @@ export function listTerms(sources: string[], splitSource = (source: string): str
 
 /** Returns the distinct `terms` of one entry, each with its `min_prefix_length`. */
 export function rankTerms(terms: Term[]): [term: Term, minPrefixLength: number][] {
-  const rankedTerms = sortBy(uniqBy(terms, "sortKey"), [(term): number => term.key.length, "sortKey"]);
+  const rankedTerms = terms.length > 1 ? sortBy(uniqBy(terms, "sortKey"), ["key.length", "sortKey"]) : terms;
   return rankedTerms.map((term, rank) => {
     const sharedLengths = rankedTerms.slice(0, rank).map(({ key }) => getCommonPrefixLength(key, term.key));
     return [term, Math.max(0, ...sharedLengths) + 1];

@@ -52,6 +52,10 @@ function writeTurkishTerms(database: Database, sortedEntries: Entry[]): void {
   for (const [entryNumber, { senses }] of sortedEntries.entries()) {
     const equivalents = listTerms(senses, splitEquivalents);
     insertTerms(TERM_KINDS.equivalent, entryNumber, equivalents);
+    // Most senses are one word, which is already indexed as an equivalent.
+    if (senses.every((sense) => splitWords(sense)[0] === sense)) {
+      continue;
+    }
     insertTerms(TERM_KINDS.wholeSense, entryNumber, differenceBy(listTerms(senses), equivalents, "sortKey"));
 
     const words = differenceBy(listTerms(senses, splitWords), equivalents, "key");

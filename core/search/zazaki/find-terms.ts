@@ -9,6 +9,8 @@ import type { SqlReader } from "@/core/sql-database";
 import { getSpellingSortKey } from "@/core/text/alphabet";
 
 const UNINFLECTED_TYPES = new Set<WordType>(["conjunction", "interjection", "particle", "affix", "abbreviation"]);
+/** Of two equally likely matches, a headword ranks before a variant. */
+const VARIANT_COST = 0.5;
 
 /** A term that a word may be a form of. `key` selects the term, and `spelling` is what the word implies for it. */
 export interface TermLookup extends WordForm {
@@ -76,12 +78,13 @@ function listMatches({ spelling, isInflected, cost }: TermLookup, rows: TermRow[
     .filter((row) => !isInflected || !UNINFLECTED_TYPES.has(row.type))
     .map(({ id, headword, type, gender, audioId, firstSense, matchedText, sortKey }) => {
       const isSpelledAsListed = sortKey === expectedSortKey;
+      const spellingCost = isSpelledAsListed ? 0 : distance(sortKey, expectedSortKey);
       return {
         entry: { id, headword, type, gender, audioId, firstSense },
         matchedText,
         isInflected,
         isSpelledAsListed,
-        cost: isSpelledAsListed ? cost : cost + distance(sortKey, expectedSortKey),
+        cost: cost + spellingCost + (matchedText === headword ? 0 : VARIANT_COST),
       };
     });
 }
