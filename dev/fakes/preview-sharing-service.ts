@@ -1,5 +1,6 @@
 import { setStringAsync } from "expo-clipboard";
 import { getDocumentAsync } from "expo-document-picker";
+import noop from "lodash/noop";
 import type { SharingService } from "@/src/lib/services/sharing-service";
 import { showSnackbar } from "@/src/lib/snackbar-store";
 
@@ -18,6 +19,6 @@ export const previewSharingService: SharingService = {
 
   async pickFile() {
     const file = (await getDocumentAsync({ base64: false })).assets?.[0]?.file;
-    return file === undefined ? null : { sizeBytes: file.size, readText: () => file.text() };
+    return file === undefined ? null : { sizeBytes: file.size, readText: () => file.text(), deleteCopy: noop };
   },
 };

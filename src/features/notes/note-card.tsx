@@ -23,7 +23,7 @@ export function NoteCard({ note, today, onDelete }: NoteCardProps): ReactNode {
   const { t } = useTranslation();
   return (
     <Card style={styles.card}>
-      <Touchable onPress={() => (subtitle === null ? openNote(target) : openNoteTarget(target))} style={styles.link}>
+      <Touchable onPress={() => openNoteTarget(target)} style={styles.link}>
         <View style={styles.titleLine}>
           <AppText variant={type === "entry" ? "listHeadword" : "bodyStrong"} style={styles.title}>
             {title}

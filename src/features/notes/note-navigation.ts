@@ -1,5 +1,6 @@
 import { router } from "expo-router";
 import { openEntry } from "@/src/features/entry/open-entry";
+import { getSectionHref } from "@/src/features/guide/section-href";
 import type { NoteKey } from "./note-queries";
 
 export function openNote({ type, id }: NoteKey): void {
@@ -10,6 +11,6 @@ export function openNoteTarget({ type, id }: NoteKey): void {
   if (type === "entry") {
     openEntry(id);
   } else {
-    router.push({ pathname: "/guide/[sectionId]", params: { sectionId: id } });
+    router.push(getSectionHref(id));
   }
 }

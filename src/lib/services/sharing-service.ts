@@ -1,6 +1,9 @@
 export interface PickedFile {
   sizeBytes: number;
+  /** Rejects on iOS when the file is not text. */
   readText(): Promise<string>;
+  /** Deletes the copy that the picker made for the app. The user's file is not affected. */
+  deleteCopy(): void;
 }
 
 /** The system share sheet and document picker. */

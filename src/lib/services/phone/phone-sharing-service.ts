@@ -20,6 +20,6 @@ export const phoneSharingService: SharingService = {
       return null;
     }
     const file = new File(asset.uri);
-    return { sizeBytes: file.size, readText: () => file.text() };
+    return { sizeBytes: file.size, readText: () => file.text(), deleteCopy: () => file.delete() };
   },
 };
