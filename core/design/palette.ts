@@ -24,6 +24,7 @@ export const LIGHT_PALETTE = {
   brand: "#7B2CDB",
   onBrand: "#FFFFFF",
   sun: "#F2B132",
+  underline: "#C9B2EC",
   ripple: "#17141F1F",
   scrim: "#0C0B1099",
 };
@@ -52,5 +53,6 @@ export const DARK_PALETTE: Palette = {
   key: "#4A4558",
   keyAbsent: "#1B1922",
   onKeyAbsent: "#A6A1B5",
+  underline: "#6B55A0",
   ripple: "#ECEAF229",
 };
