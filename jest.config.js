@@ -1,7 +1,7 @@
 const INTEGRATION_TEST_PATTERN = "\\.integration\\.test\\.tsx?$";
 
 // Jest loads CommonJS, so packages that ship only ES modules or JSX are transformed.
-const NODE_TRANSFORMED_PACKAGES = ["marked", "p-limit", "p-map", "unzipit", "yocto-queue"];
+const NODE_TRANSFORMED_PACKAGES = ["marked", "p-limit", "p-map", "yocto-queue"];
 const PHONE_TRANSFORMED_PACKAGES = [
   ...NODE_TRANSFORMED_PACKAGES,
   "react-native",
