@@ -20,3 +20,32 @@
 * {
   scrollbar-width: none;
 }
+
+/* A multiline input grows with its text on a phone. */
+textarea {
+  field-sizing: content;
+}
+
+.notification {
+  position: fixed;
+  top: 12px;
+  left: 50%;
+  width: min(366px, 94vw);
+  padding: 14px 18px;
+  transform: translateX(-50%);
+  border: 0;
+  border-radius: 20px;
+  background: #fff;
+  box-shadow: 0 8px 32px #0005;
+  color: #17141f;
+  font: 15px/22px PlexRegular;
+  text-align: left;
+  white-space: pre-line;
+}
+
+.time-picker {
+  padding: 16px 24px;
+  border: 0;
+  border-radius: 12px;
+  font: 40px PlexSemiBold;
+}

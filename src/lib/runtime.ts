@@ -49,6 +49,10 @@ async function createRuntime(services: Services): Promise<Runtime> {
   const userDatabase = await prepareUserDatabase(await services.databases.openUserDatabase(), USER_MIGRATIONS);
   const packStore = createPackStore(await openInstalledPack(services));
   const queryClient = createQueryClient();
-  packStore.subscribe(() => void queryClient.invalidateQueries());
+  packStore.subscribe(({ activePack }) => {
+    if (activePack !== null) {
+      void queryClient.invalidateQueries();
+    }
+  });
   return { services, userDatabase, settingsStore, packStore, queryClient };
 }

@@ -1,8 +1,13 @@
 import { useIsFocused } from "expo-router";
 import { BottomTabBarHeightContext } from "expo-router/js-tabs";
-import { type PropsWithChildren, type ReactNode, use, useState } from "react";
+import { type PropsWithChildren, type ReactNode, type Ref, use, useState } from "react";
 import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
-import { KeyboardAvoidingView, KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboard-controller";
+import {
+  KeyboardAvoidingView,
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+  KeyboardStickyView,
+} from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { MAX_CONTENT_WIDTH, SCREEN_MARGIN, usePalette } from "@/src/lib/theme/theme";
 import { SnackbarHost } from "./snackbar-host";
@@ -33,9 +38,14 @@ export function Screen({ header, footer, background = "background", children }: 
   );
 }
 
+interface ScrollScreenProps extends ScreenProps {
+  contentStyle?: StyleProp<ViewStyle>;
+  scrollRef?: Ref<KeyboardAwareScrollViewRef>;
+}
+
 /** A screen that scrolls its padded, evenly spaced `children` and keeps the focused field above the keyboard. */
-export function ScrollScreen(props: ScreenProps & { contentStyle?: StyleProp<ViewStyle> }): ReactNode {
-  const { header, footer, background = "background", contentStyle, children } = props;
+export function ScrollScreen(props: ScrollScreenProps): ReactNode {
+  const { header, footer, background = "background", contentStyle, scrollRef, children } = props;
   const backgroundColor = usePalette()[background];
   const [footerHeight, setFooterHeight] = useState(0);
   const stickyFooter = (
@@ -51,6 +61,7 @@ export function ScrollScreen(props: ScreenProps & { contentStyle?: StyleProp<Vie
     <View style={[styles.fill, { backgroundColor }]}>
       <ContentColumn header={header} footer={stickyFooter}>
         <KeyboardAwareScrollView
+          ref={scrollRef}
           bottomOffset={footerHeight + FOCUSED_FIELD_MARGIN}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[styles.scrollContent, contentStyle]}

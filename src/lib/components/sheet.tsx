@@ -14,11 +14,13 @@ import { SnackbarHost } from "./snackbar-host";
 
 interface SheetProps extends PropsWithChildren {
   title?: string;
+  /** Leaves vertical drags to a child such as a picker wheel. The handle still closes the sheet. */
+  hasScrollingContent?: boolean;
   onClose: () => void;
 }
 
 /** A bottom sheet that is open while it is mounted: `{isOpen && <Sheet onClose={…} />}`. */
-export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
+export function Sheet({ title, hasScrollingContent, onClose, children }: SheetProps): ReactNode {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const sheetRef = useRef<BottomSheetModal>(null);
@@ -40,6 +42,7 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
       accessible={false}
       accessibilityRole="none"
       accessibilityLabel={null}
+      enableContentPanningGesture={!hasScrollingContent}
       topInset={insets.top + SCREEN_MARGIN}
       backdropComponent={SheetBackdrop}
       backgroundComponent={null}

@@ -3,17 +3,20 @@ import { StyleSheet, View } from "react-native";
 import { RADIUS, TOUCH_TARGET_SIZE, usePalette } from "@/src/lib/theme/theme";
 import { AppText } from "./app-text";
 import { AppTextInput, type AppTextInputProps } from "./app-text-input";
+import { Icon, type IconName } from "./icon";
 import { SectionHeader } from "./section-header";
 
 interface TextFieldProps extends AppTextInputProps {
   label: string;
+  icon?: IconName;
   error?: string;
   /** Text in the lower corner of the frame, such as a character count. */
   status?: string;
 }
 
 /** A labelled, framed input with its error below it. */
-export function TextField({ label, error, status, style, onFocus, onBlur, ...inputProps }: TextFieldProps): ReactNode {
+export function TextField(props: TextFieldProps): ReactNode {
+  const { label, icon, error, status, style, onFocus, onBlur, ...inputProps } = props;
   const palette = usePalette();
   const [isFocused, setIsFocused] = useState(false);
   const validBorderColor = isFocused ? palette.accent : palette.border;
@@ -22,9 +25,14 @@ export function TextField({ label, error, status, style, onFocus, onBlur, ...inp
     <View style={styles.field}>
       <SectionHeader title={label} />
       <View style={[styles.frame, { borderColor, backgroundColor: palette.surface }]}>
+        {icon !== undefined && (
+          <View style={styles.icon}>
+            <Icon name={icon} size={20} />
+          </View>
+        )}
         <AppTextInput
           aria-label={label}
-          style={[styles.input, style]}
+          style={[styles.input, icon !== undefined && styles.inputWithIcon, style]}
           onFocus={(event) => {
             setIsFocused(true);
             onFocus?.(event);
@@ -54,5 +62,7 @@ const styles = StyleSheet.create({
   field: { gap: 8 },
   frame: { borderWidth: 1, borderRadius: RADIUS.card },
   input: { minHeight: TOUCH_TARGET_SIZE, paddingHorizontal: 14, paddingTop: 12, paddingBottom: 12 },
+  inputWithIcon: { paddingLeft: 46 },
+  icon: { position: "absolute", left: 14, top: 14 },
   status: { paddingHorizontal: 14, paddingBottom: 8 },
 });

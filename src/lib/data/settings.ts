@@ -14,6 +14,8 @@ const storedSettingsSchema = z.object({
   theme: z.enum(THEME_SETTINGS).catch("system"),
   language: z.enum(LANGUAGE_SETTINGS).catch("system"),
   reminderOn: z.stringbool().catch(false),
+  /** True while the reminder is off because notification permission is missing. */
+  reminderBlocked: z.stringbool().catch(false),
   reminderTime: z.iso.time({ precision: z.TimePrecision.Minute }).catch("09:00"),
 });
 

@@ -2,8 +2,9 @@ import type { Services } from "../services";
 import { phoneBackgroundTaskService } from "./phone-background-task-service";
 import { phoneDatabaseService } from "./phone-database-service";
 import { phoneFileService } from "./phone-file-service";
-import { createPhoneReminderServices } from "./phone-reminder-services";
+import { createPhoneNotificationService } from "./phone-notification-service";
 import { phoneSharingService } from "./phone-sharing-service";
+import { PhoneTimePicker } from "./phone-time-picker";
 
 export function createPhoneServices(): Services {
   const serverUrl = process.env.EXPO_PUBLIC_API_URL;
@@ -17,6 +18,7 @@ export function createPhoneServices(): Services {
     databases: phoneDatabaseService,
     sharing: phoneSharingService,
     backgroundTask: phoneBackgroundTaskService,
-    ...createPhoneReminderServices(),
+    notifications: createPhoneNotificationService(),
+    TimePicker: PhoneTimePicker,
   };
 }

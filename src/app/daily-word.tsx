@@ -1,0 +1,1 @@
+export { DailyWordScreen as default } from "@/src/features/daily-word/daily-word-screen";
