@@ -10,16 +10,15 @@ import { type AudioPackState, useAudioPackDownload } from "./use-audio-pack";
 export function AudioPackSheet({ pack, onClose }: { pack: AudioPackState; onClose: () => void }): ReactNode {
   const { t } = useTranslation();
   const download = useAudioPackDownload();
-  const canDownload = pack.status === "available" || pack.status === "outdated";
   return (
     <Sheet onClose={onClose}>
       <DownloadSummary
         icon={pack.status === "installed" ? "check" : "volume-high"}
         title={t("audioPack.title")}
-        details={canDownload ? t("audioPack.clipCount", { count: pack.clipCount }) : undefined}
+        details={pack.clipCount > 0 ? t("audioPack.clipCount", { count: pack.clipCount }) : undefined}
         description={t(`audioPack.description.${pack.status}`)}
       />
-      {canDownload && <DownloadControls file={pack.file} download={download} />}
+      {"file" in pack && <DownloadControls file={pack.file} download={download} />}
       {pack.storedBytes > 0 && !isInProgress(download.state) && (
         <RemoveAudioPackButton
           label={t(pack.status === "available" ? "audioPack.discard" : "audioPack.remove")}

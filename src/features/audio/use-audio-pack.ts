@@ -6,13 +6,17 @@ import { getFileName, getRemoteAudioPack, type RemoteFile } from "@/src/features
 import { STORAGE_QUERY_KEY } from "@/src/features/install/get-storage-bytes";
 import { readLastCheck } from "@/src/features/install/latest-manifest";
 import { type Runtime, useRuntime } from "@/src/lib/runtime";
-import type { FileService } from "@/src/lib/services/file-service";
+import type { FileService, StoredFile } from "@/src/lib/services/file-service";
 import { getInstalledAudioPack, installAudioPack } from "./audio-pack";
 
-/** `storedBytes` counts the installed zip and a partial download. */
-export type AudioPackState = { storedBytes: number } & (
-  { status: "unavailable" | "installed" } | { status: "available" | "outdated"; file: RemoteFile; clipCount: number }
-);
+type AudioPackStatus = { status: "unavailable" | "installed" } | { status: "available" | "outdated"; file: RemoteFile };
+
+export type AudioPackState = AudioPackStatus & {
+  /** The size of the installed zip and of a partial download. */
+  storedBytes: number;
+  /** The number of recordings in the latest release. */
+  clipCount: number;
+};
 
 const getAudioDownloadStore = memoize((runtime: Runtime) =>
   createDownloadStore(runtime, (options) => installAudioPack(runtime, options)),
@@ -26,20 +30,25 @@ export function useAudioPackDownload(): Download {
 export function useAudioPackState(): AudioPackState {
   const { files } = useRuntime().services;
   const { data } = useQuery({ queryKey: [STORAGE_QUERY_KEY, "audioPack"], queryFn: () => readAudioPackState(files) });
-  return data ?? { status: "unavailable", storedBytes: 0 };
+  return data ?? { status: "unavailable", storedBytes: 0, clipCount: 0 };
 }
 
 async function readAudioPackState(files: FileService): Promise<AudioPackState> {
-  const manifest = (await readLastCheck(files))?.manifest;
-  const file = manifest && getRemoteAudioPack(manifest);
+  const lastCheck = await readLastCheck(files);
+  const remoteFile = lastCheck === null ? null : getRemoteAudioPack(lastCheck.manifest);
   const installedFile = await getInstalledAudioPack(files);
-  const storedBytes = (installedFile?.sizeBytes ?? 0) + (file ? await files.getFileSize(file.path) : 0);
+  const partialBytes = remoteFile === null ? 0 : await files.getFileSize(remoteFile.path);
+  return {
+    ...getAudioPackStatus(installedFile, remoteFile),
+    storedBytes: (installedFile?.sizeBytes ?? 0) + partialBytes,
+    clipCount: lastCheck?.manifest.audioCount ?? 0,
+  };
+}
 
-  if (installedFile && (!file || getFileName(file.path) === getFileName(installedFile.path))) {
-    return { status: "installed", storedBytes };
+function getAudioPackStatus(installedFile: StoredFile | null, remoteFile: RemoteFile | null): AudioPackStatus {
+  if (installedFile === null) {
+    return remoteFile === null ? { status: "unavailable" } : { status: "available", file: remoteFile };
   }
-  if (!file) {
-    return { status: "unavailable", storedBytes };
-  }
-  return { status: installedFile ? "outdated" : "available", storedBytes, file, clipCount: manifest.audioCount };
+  const isOutdated = remoteFile !== null && getFileName(remoteFile.path) !== getFileName(installedFile.path);
+  return isOutdated ? { status: "outdated", file: remoteFile } : { status: "installed" };
 }

@@ -52,7 +52,9 @@ async function activatePack({ services, packStore }: Runtime, verifiedPath: stri
   const packPath = getPackPath(version);
   await files.moveFile(verifiedPath, packPath);
   await replaceActivePack(packStore, await openPackFile(services, packPath));
-  await deleteFiles(files, PACK_DIRECTORY, packPath);
-  await files.writeBytes(INSTALLED_AT_PATH, new TextEncoder().encode(new Date().toISOString()));
   logEvent(`Pack installed: version=${version}`);
+
+  // The pack is in use now, so these steps cannot fail the install.
+  await deleteFiles(files, PACK_DIRECTORY, packPath).catch(logError);
+  await files.writeBytes(INSTALLED_AT_PATH, new TextEncoder().encode(new Date().toISOString())).catch(logError);
 }

@@ -1,8 +1,7 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Banner } from "@/src/lib/components/banner";
-import { ProgressBar } from "@/src/lib/components/progress-bar";
-import { getProgressPercent } from "./download/download-progress-view";
+import { DownloadProgressView } from "./download/download-progress-view";
 import { FailureBanner } from "./download/failure-banner";
 import { useAvailableUpdate } from "./use-manifest";
 import { usePackDownload } from "./use-pack-download";
@@ -33,7 +32,7 @@ export function UpdateBanner(): ReactNode {
           message={t("update.installing")}
           action={state.status === "installing" ? undefined : { label: t("common.cancel"), onPress: cancel }}
         >
-          <ProgressBar fraction={getProgressPercent(state) / 100} label={t("download.progressLabel")} />
+          <DownloadProgressView isCompact progress={state} />
         </Banner>
       );
   }

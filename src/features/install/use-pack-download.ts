@@ -8,9 +8,9 @@ import { installPack } from "./install-pack";
 
 const getPackDownloadStore = memoize((runtime: Runtime) =>
   createDownloadStore(runtime, async (options) => {
-    const isUpdate = runtime.packStore.getState().activePack !== null;
+    const previousPack = runtime.packStore.getState().activePack;
     await installPack(runtime, options);
-    if (isUpdate) {
+    if (previousPack !== null && previousPack !== runtime.packStore.getState().activePack) {
       showSnackbar({ message: i18n.t("update.installed") });
     }
   }),

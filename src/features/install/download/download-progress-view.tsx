@@ -17,18 +17,27 @@ export function getProgressPercent(progress: DownloadProgress): number {
   }
 }
 
-export function DownloadProgressView({ progress }: { progress: DownloadProgress }): ReactNode {
+interface DownloadProgressViewProps {
+  progress: DownloadProgress;
+  /** Shows the sizes in place of the percentage, for a space that fits only one of them. */
+  isCompact?: boolean;
+}
+
+export function DownloadProgressView({ progress, isCompact }: DownloadProgressViewProps): ReactNode {
   const { t } = useTranslation();
   const percent = getProgressPercent(progress);
+  const statusText = t(`download.progress.${progress.status}`, { percent });
+  const sizeText =
+    progress.status === "downloading"
+      ? `${formatBytes(progress.receivedBytes)} / ${formatBytes(progress.totalBytes)}`
+      : null;
   return (
     <View style={styles.progress}>
       <View style={styles.labels}>
-        <AppText variant="label">{t(`download.progress.${progress.status}`, { percent })}</AppText>
-        {progress.status === "downloading" && (
-          <AppText variant="secondary" color="textMuted">
-            {formatBytes(progress.receivedBytes)} / {formatBytes(progress.totalBytes)}
-          </AppText>
-        )}
+        {!isCompact && <AppText variant="label">{statusText}</AppText>}
+        <AppText variant="secondary" color="textMuted">
+          {isCompact ? (sizeText ?? statusText) : sizeText}
+        </AppText>
       </View>
       <ProgressBar fraction={percent / 100} label={t("download.progressLabel")} />
     </View>

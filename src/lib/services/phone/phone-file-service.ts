@@ -44,7 +44,8 @@ async function downloadFile(
 ): Promise<void> {
   try {
     await File.downloadFileAsync(url, prepareDestination(path), {
-      headers,
+      // The URL cache of iOS does not distinguish byte ranges of one URL.
+      headers: { ...headers, "Cache-Control": "no-store" },
       signal,
       idempotent: true,
       onProgress: ({ bytesWritten }) => onProgress?.(bytesWritten),
