@@ -12,21 +12,28 @@ interface Metric {
 export function MetricRow({ metrics }: { metrics: Metric[] }): ReactNode {
   return (
     <View style={styles.row}>
-      {metrics.map(({ value, label }) => (
-        <View key={label} accessible style={styles.metric}>
-          <AppText variant="title" align="center" maxFontSizeMultiplier={1.2}>
-            {typeof value === "number" ? formatNumber(value) : value}
-          </AppText>
-          <AppText variant="secondary" color="textMuted" align="center" maxFontSizeMultiplier={1.5}>
-            {label}
-          </AppText>
-        </View>
+      {metrics.map((metric) => (
+        <MetricColumn key={metric.label} {...metric} />
       ))}
+    </View>
+  );
+}
+
+function MetricColumn({ value, label }: Metric): ReactNode {
+  const text = typeof value === "number" ? formatNumber(value) : value;
+  return (
+    <View accessible role="group" aria-label={`${text} ${label}`} style={styles.column}>
+      <AppText variant="title" align="center" maxFontSizeMultiplier={1.2}>
+        {text}
+      </AppText>
+      <AppText variant="secondary" color="textMuted" align="center" maxFontSizeMultiplier={1.5}>
+        {label}
+      </AppText>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", marginHorizontal: -8 },
-  metric: { flex: 1 },
+  column: { flex: 1 },
 });
