@@ -68,6 +68,7 @@ test.each([
   ["a named entity", "bir&nbsp;iki", "unsupported_syntax"],
   ["code", "`dewe`", "unsupported_syntax"],
   ["a nested list", "- bir\n  - iki", "unsupported_syntax"],
+  ["10,000 nested quotations", ">".repeat(10_000), "unsupported_syntax"],
   ["a list item with two paragraphs", "- bir\n\n  iki", "unsupported_syntax"],
   ["a link definition", "[ad]: https://example.org", "unsupported_syntax"],
   ["a second title", "# Başlık", "unsupported_heading"],

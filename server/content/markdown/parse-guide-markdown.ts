@@ -6,9 +6,15 @@ import { parseParagraphs, parseSpans } from "./parse-spans";
 import { parseTable } from "./parse-table";
 
 const TABLE_ROW = /^\s*\|.*/m;
+const DEEPLY_NESTED_LINE = /^(?:[ \t]*(?:>|[-*+] |\d+[.)] )){4}.*/m;
 
 /** Parses the body of a guide section. Throws `MarkdownError` for anything that the app could not show. */
 export function parseGuideMarkdown(markdown: string): GuideBlock[] {
+  // marked recurses once per nesting level, so a long run of markers would overflow the stack.
+  const nestedLine = DEEPLY_NESTED_LINE.exec(markdown);
+  if (nestedLine !== null) {
+    throw new MarkdownError("unsupported_syntax", nestedLine[0]);
+  }
   return (lexer(markdown) as MarkedToken[]).flatMap(parseBlock);
 }
 

@@ -52,6 +52,8 @@ export function GuideSearchResults({ query, results }: GuideSearchOutcome): Reac
 function ResultRow({ result, query }: { result: GuideSearchResult; query: string }): ReactNode {
   const { id, chapter, title, blockIndex, excerpt } = result;
   const match = blockIndex === null ? undefined : { blockIndex, query };
+  // Only the match is emphasized in an excerpt.
+  const plainExcerpt = excerpt.map((span) => ({ ...span, isStrong: false }));
 
   function openSection(): void {
     Keyboard.dismiss();
@@ -67,7 +69,7 @@ function ResultRow({ result, query }: { result: GuideSearchResult; query: string
         {match === undefined ? <HighlightedText text={title} query={query} /> : title}
       </AppText>
       <HighlightContext value={match?.query ?? ""}>
-        <SpanText spans={excerpt} variant="secondary" color="textMuted" numberOfLines={2} />
+        <SpanText spans={plainExcerpt} variant="secondary" color="textMuted" numberOfLines={2} />
       </HighlightContext>
     </Touchable>
   );

@@ -11,6 +11,7 @@ import { estimateColumns } from "./estimate-columns";
 import { SpanText } from "./span-text";
 
 const CELL_SPACING = 12;
+const ROW_END_PADDING = 6;
 
 /** Fills the available width, and scrolls sideways when its longest words do not fit. */
 export function GuideTable({ table }: { table: TableBlock }): ReactNode {
@@ -24,7 +25,7 @@ export function GuideTable({ table }: { table: TableBlock }): ReactNode {
     flexGrow: maxWidth - minWidth + CELL_SPACING,
     paddingLeft: CELL_SPACING,
   }));
-  const tableWidth = sumBy(columnStyles, "width");
+  const tableWidth = sumBy(columnStyles, "width") + ROW_END_PADDING;
 
   return (
     <View style={styles.container} onLayout={(event) => setAvailableWidth(event.nativeEvent.layout.width)}>
@@ -86,6 +87,6 @@ const styles = StyleSheet.create({
   scrollHint: { flexDirection: "row", alignItems: "center", justifyContent: "flex-end", gap: 4 },
   frame: { borderWidth: 1, borderRadius: RADIUS.card, overflow: "hidden" },
   fill: { flexGrow: 1 },
-  row: { flexDirection: "row", alignItems: "center", paddingVertical: 9 },
+  row: { flexDirection: "row", alignItems: "center", paddingVertical: 9, paddingRight: ROW_END_PADDING },
   bodyRow: { borderTopWidth: StyleSheet.hairlineWidth },
 });

@@ -1,5 +1,5 @@
 import { createContext, type ReactNode, use } from "react";
-import { Text, type TextStyle } from "react-native";
+import { StyleSheet, Text, type TextStyle } from "react-native";
 import { joinSpanTexts, sliceSpans, type Span } from "@/core/guide/spans";
 import { findMatchRange } from "@/core/text/find-match-range";
 import { AppText, type AppTextProps } from "@/src/lib/components/app-text";
@@ -32,7 +32,7 @@ export function SpanText({ spans, zazakiVariant = "zazakiStrong", ...textProps }
   function renderSpans(start: number, end?: number): ReactNode {
     return sliceSpans(spans, start, end).map((span, index) => (
       <Text key={index} style={getSpanStyle(span)}>
-        {span.text}
+        {span.isZazaki ? widenSpaces(span.text) : span.text}
       </Text>
     ));
   }
@@ -50,3 +50,20 @@ export function SpanText({ spans, zazakiVariant = "zazakiStrong", ...textProps }
     </AppText>
   );
 }
+
+/** Literata's space is too narrow to tell "dewe ra" from "dewera" at a glance. */
+function widenSpaces(text: string): ReactNode {
+  return text.split(/( )/).map((part, index) =>
+    part === " " ? (
+      <Text key={index} style={styles.space}>
+        {part}
+      </Text>
+    ) : (
+      part
+    ),
+  );
+}
+
+const styles = StyleSheet.create({
+  space: { letterSpacing: 2.5 },
+});
