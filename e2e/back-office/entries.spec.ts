@@ -46,7 +46,7 @@ test("a filter stays in effect on the next page", async ({ page, backOffice }) =
 });
 
 test("a new entry is saved after its marked field is filled in", async ({ page }) => {
-  await page.goto("/admin/entries/new");
+  await page.goto("/admin/entries/~new");
   await page.getByLabel("Madde başı").fill("saye");
   await page.getByRole("button", { name: "Kaydet" }).click();
   await expect(page.getByLabel("Türkçesi")).toHaveAccessibleDescription("Bu alanı doldur.");
@@ -59,7 +59,7 @@ test("a new entry is saved after its marked field is filled in", async ({ page }
 });
 
 test("a letter key inserts at the cursor", async ({ page }) => {
-  await page.goto("/admin/entries/new");
+  await page.goto("/admin/entries/~new");
   await page.getByLabel("Madde başı").fill("ds");
   await page.keyboard.press("ArrowLeft");
 
@@ -69,7 +69,7 @@ test("a letter key inserts at the cursor", async ({ page }) => {
 });
 
 test("leaving a form with unsaved text asks first", async ({ page }) => {
-  await page.goto("/admin/entries/new");
+  await page.goto("/admin/entries/~new");
   await page.getByLabel("Madde başı").pressSequentially("saye");
   const dialogDismissal = page.waitForEvent("dialog").then((dialog) => dialog.dismiss());
 

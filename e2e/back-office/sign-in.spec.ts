@@ -36,7 +36,7 @@ test("signing out closes the back office", async ({ page }) => {
 });
 
 test("text typed before the session ended can be saved after signing in again", async ({ page, backOffice }) => {
-  await page.goto("/admin/entries/new");
+  await page.goto("/admin/entries/~new");
   await page.getByLabel("Madde başı").fill("pird");
   await page.getByLabel("Türkçesi").fill("köprü");
   await backOffice.database.deleteFrom("editorSession").execute();

@@ -5,8 +5,8 @@ import { RECORDING_LIMITS } from "@/core/api/contribution";
 import type { RecordingFormat } from "./recording";
 import { FfmpegError, runFfmpeg } from "./run-ffmpeg";
 
-/** 8 kHz, 8-bit mono samples. */
-const RAW_OUTPUT_ARGUMENTS = ["-ar", "8000", "-ac", "1", "-f", "u8", "pipe:1"];
+/** The first audio track as 8 kHz, 8-bit mono samples. */
+const RAW_OUTPUT_ARGUMENTS = ["-map", "0:a:0", "-ar", "8000", "-ac", "1", "-f", "u8", "pipe:1"];
 const OUTPUT_BYTES_PER_MS = 8;
 /** Decoding stops here, because 1 MB of compressed silence can last for hours. */
 const MAX_DECODED_DURATION_MS = 2 * RECORDING_LIMITS.maxDurationMs;

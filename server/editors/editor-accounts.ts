@@ -6,7 +6,7 @@ import { clearSignInAttempts } from "./sign-in-throttle";
 
 const EDITOR_NAME = /^[\p{L}\p{N}._@-]{2,60}$/u;
 
-export class EditorAccountError extends CodedError<"invalid_name" | "name_taken" | "unknown_editor"> {}
+class EditorAccountError extends CodedError<"invalid_name" | "name_taken" | "unknown_editor"> {}
 
 /** Editor names are case-insensitive. The other functions of this module take the normalized name. */
 export function normalizeEditorName(name: string): string {

@@ -16,62 +16,27 @@ interface FieldProps {
   zazaki?: boolean;
 }
 
-interface ControlAttributes {
-  id: string;
-  "aria-invalid": boolean;
-  "aria-describedby": string | undefined;
+export function TextField(props: FieldProps & ComponentProps<"input">): ReactNode {
+  return <Field Control="input" {...props} />;
 }
 
-export function TextField({
-  label,
-  hint,
-  issue,
-  error,
-  zazaki,
-  ...props
-}: FieldProps & ComponentProps<"input">): ReactNode {
-  return (
-    <Field
-      {...{ label, hint, issue, error, zazaki }}
-      renderControl={(attributes) => <input {...attributes} {...props} />}
-    />
-  );
-}
-
-export function TextAreaField({
-  label,
-  hint,
-  issue,
-  error,
-  zazaki,
-  ...props
-}: FieldProps & ComponentProps<"textarea">): ReactNode {
-  return (
-    <Field
-      {...{ label, hint, issue, error, zazaki }}
-      renderControl={(attributes) => <textarea {...attributes} {...props} />}
-    />
-  );
+export function TextAreaField(props: FieldProps & ComponentProps<"textarea">): ReactNode {
+  return <Field Control="textarea" {...props} />;
 }
 
 interface SelectFieldProps extends Omit<FieldProps, "zazaki">, ComponentProps<"select"> {
   options: readonly { value: string | number; label: string }[];
 }
 
-export function SelectField({ label, hint, issue, error, options, ...props }: SelectFieldProps): ReactNode {
+export function SelectField({ options, ...props }: SelectFieldProps): ReactNode {
   return (
-    <Field
-      {...{ label, hint, issue, error }}
-      renderControl={(attributes) => (
-        <select {...attributes} {...props}>
-          {options.map((option) => (
-            <option key={option.value} value={option.value}>
-              {option.label}
-            </option>
-          ))}
-        </select>
-      )}
-    />
+    <Field Control="select" {...props}>
+      {options.map(({ value, label }) => (
+        <option key={value} value={value}>
+          {label}
+        </option>
+      ))}
+    </Field>
   );
 }
 
@@ -85,10 +50,11 @@ export function CheckboxField({ label, ...props }: { label: string } & Component
 }
 
 interface FieldLayoutProps extends FieldProps {
-  renderControl: (attributes: ControlAttributes) => ReactNode;
+  Control: "input" | "textarea" | "select";
+  children?: ReactNode;
 }
 
-function Field({ label, hint, issue, error, zazaki = false, renderControl }: FieldLayoutProps): ReactNode {
+function Field({ Control, label, hint, issue, error, zazaki = false, ...controlProps }: FieldLayoutProps): ReactNode {
   const { fieldIssues } = useMessages(COMMON_MESSAGES);
   const controlId = useId();
   const descriptionId = useId();
@@ -97,12 +63,13 @@ function Field({ label, hint, issue, error, zazaki = false, renderControl }: Fie
   return (
     <div className="field">
       <label htmlFor={controlId}>{label}</label>
-      {renderControl({
-        id: controlId,
-        "aria-invalid": errorText !== undefined,
-        "aria-describedby": description === undefined ? undefined : descriptionId,
-        ...(zazaki && ZAZAKI_ATTRIBUTES),
-      })}
+      <Control
+        id={controlId}
+        aria-invalid={errorText !== undefined}
+        aria-describedby={description === undefined ? undefined : descriptionId}
+        {...(zazaki && ZAZAKI_ATTRIBUTES)}
+        {...controlProps}
+      />
       {zazaki && <LetterKeys />}
       {description !== undefined && (
         <p id={descriptionId} className={errorText === undefined ? "hint" : "field-error"}>

@@ -1,7 +1,8 @@
 import { ADMIN_PATHS, buildUrl } from "@/server/admin/admin-paths";
 import type { StoredEntry } from "@/server/dictionary/dictionary-types";
 
-export const NEW_ENTRY_PATH = `${ADMIN_PATHS.entries}/new`;
+// An entry id can be "new", but cannot contain "~".
+export const NEW_ENTRY_PATH = `${ADMIN_PATHS.entries}/~new`;
 export const CLIPS_PATH = `${ADMIN_PATHS.root}/clips`;
 
 export function getEntryUrl(entryId: string): string {
