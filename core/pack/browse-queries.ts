@@ -26,7 +26,7 @@ export interface BrowseGroup {
   entryCount: number;
 }
 
-export interface BrowsePage {
+interface BrowsePage {
   entries: EntrySummary[];
   /** Null on the last page. A cursor is valid within one pack only. */
   nextCursor: number | null;

@@ -6,7 +6,7 @@ export const ENTRY_SUMMARY_COLUMNS = `
   entry.id, entry.headword, entry.type, entry.gender, entry.audio_id AS audioId,
   (SELECT turkish FROM sense WHERE entry_number = entry.number AND position = 0) AS firstSense`;
 
-export interface SourceUsage {
+interface SourceUsage {
   name: string;
   entryCount: number;
 }

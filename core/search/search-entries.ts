@@ -12,7 +12,7 @@ const MAX_KEY_LENGTH = 1000;
 
 const DERIVATION_FINDERS = { zza_tr: findZazakiDerivations, tr_zza: findTurkishDerivations };
 
-export interface MatchCounts {
+interface MatchCounts {
   exactCount: number;
   resultCount: number;
 }

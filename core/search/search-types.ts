@@ -6,7 +6,7 @@ export type SearchDirection = (typeof SEARCH_DIRECTIONS)[number];
 export type MatchKind = "exact" | "prefix" | "derived" | "near";
 
 /** Why a result is in the derived tier. */
-export type Derivation = "inflection" | "dialect" | "word_in_sense" | "turkish_stem";
+type Derivation = "inflection" | "dialect" | "word_in_sense" | "turkish_stem";
 
 export interface SearchResult extends EntrySummary {
   matchKind: MatchKind;

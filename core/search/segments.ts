@@ -52,7 +52,10 @@ export function listSegmentProbes(queryKey: string, maxDistance: number): Segmen
   return probes;
 }
 
-/** Returns a bit for each letter of `key`, and another if it repeats. One edit sets at most one bit and clears at most one. */
+/**
+ * Returns a bit for each letter of `key`, and another for each letter that repeats.
+ * One edit sets at most one bit and clears at most one.
+ */
 export function getLetterMask(key: string): number {
   let letters = 0;
   let repeatedLetters = 0;

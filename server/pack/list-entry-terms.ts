@@ -10,7 +10,7 @@ export interface Term {
   position: number;
 }
 
-/** Returns a term for each text that `splitSource` finds in `sources`, which are the spellings or senses of an entry. */
+/** Returns a term for each text that `splitSource` finds in `sources`: the spellings or senses of an entry. */
 export function listTerms(sources: string[], splitSource = (source: string): string[] => [source]): Term[] {
   const terms: Term[] = [];
   for (const [position, source] of sources.entries()) {

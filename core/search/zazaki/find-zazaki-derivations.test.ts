@@ -54,10 +54,19 @@ describe("dialect spellings", () => {
     expect(await listMatches(entries, "sare")).toEqual(["sare: exact", "sere: dialect", "şar: inflection"]);
   });
 
-  test("does not take a synonym with other consonants for a spelling", async () => {
-    const entries = [createEntry("gird", "büyük"), createEntry("pîl", "büyük")];
+  test("takes a synonym with nearly the same consonants for a spelling", async () => {
+    const entries = [createEntry("çarês", "on dört"), createEntry("çeharês", "on dört")];
 
-    expect(await listMatches(entries, "gird")).toEqual(["gird: exact"]);
+    expect(await listMatches(entries, "çarês")).toEqual(["çarês: exact", "çeharês: dialect"]);
+  });
+
+  test.each([
+    ["gird", "pîl"],
+    ["qisey kerdene", "qal kerdene"],
+  ])("does not take the synonyms %s and %s for spellings of one word", async (query, synonym) => {
+    const entries = [createEntry(query, "anlam"), createEntry(synonym, "anlam")];
+
+    expect(await listMatches(entries, query)).toEqual([`${query}: exact`]);
   });
 });
 

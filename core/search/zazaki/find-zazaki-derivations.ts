@@ -1,26 +1,20 @@
-import { distance } from "fastest-levenshtein";
 import differenceBy from "lodash/differenceBy";
-import sortBy from "lodash/sortBy";
 import type { EntrySummary } from "@/core/lexicon/entry";
-import { findEntriesByMeaning } from "@/core/search/list-synonyms";
 import { RESERVED_DERIVED_COUNT, takeDistinctEntries } from "@/core/search/merge-tiers";
 import type { SearchResult } from "@/core/search/search-types";
 import type { WordForm } from "@/core/search/word-form";
 import type { SqlReader } from "@/core/sql-database";
-import { normalizeText } from "@/core/text/normalize-text";
-import { getDialectKey } from "./dialect-key";
 import { findDialectLookups, respellLookup } from "./dialect-lookups";
+import { findSimilarSynonyms } from "./find-similar-synonyms";
 import { findTerms, type TermMatch } from "./find-terms";
 import { listInflectionLookups } from "./inflection-lookups";
 import { CORRESPONDENCE_COSTS } from "./sound-correspondences";
 
-/** The number of lookups grows with the square of the length, and longer terms are sentences. */
+/** A longer query is a sentence, and the work of respelling it grows with the square of its length. */
 const MAX_KEY_LENGTH = 40;
 const MAX_DIALECT_COST = 2 * CORRESPONDENCE_COSTS.occasional;
 /** A query that the dictionary has is probably meant as typed, so another word must be very close to be offered. */
 const MAX_COST_BESIDE_EXACT_MATCH = CORRESPONDENCE_COSTS.occasional;
-/** Shorter dialect keys are nearly equal by chance. */
-const MIN_LENGTH_FOR_UNEQUAL_KEYS = 3;
 
 /** Returns the other entries that `query` is an inflected form or a dialect spelling of, the most likely first. */
 export async function findZazakiDerivations(
@@ -37,7 +31,7 @@ export async function findZazakiDerivations(
     return takeDistinctEntries(matches.map(toSearchResult), RESERVED_DERIVED_COUNT);
   }
   const [synonyms, matches] = await Promise.all([
-    findSimilarSynonyms(pack, query.key, exactMatches),
+    findSimilarSynonyms(pack, query, exactMatches),
     findRuleMatches(pack, query, CORRESPONDENCE_COSTS.frequent),
   ]);
   const closeMatches = matches.filter((match) => match.cost <= MAX_COST_BESIDE_EXACT_MATCH);
@@ -54,23 +48,6 @@ async function findRuleMatches(pack: SqlReader, query: WordForm, maxDialectCost:
   const lookups = [...inflectionLookups, ...dialectLookups, ...inflectionLookups.flatMap(respellLookup)];
   const [matches = []] = await findTerms(pack, [lookups]);
   return matches;
-}
-
-/** A word with the same meaning and a nearly equal dialect key is another spelling, even where no rule joins the two. */
-async function findSimilarSynonyms(
-  pack: SqlReader,
-  queryKey: string,
-  exactMatches: EntrySummary[],
-): Promise<EntrySummary[]> {
-  const senses = exactMatches.map((entry) => entry.firstSense);
-  const synonyms = await findEntriesByMeaning(pack, senses);
-  const queryDialectKey = getDialectKey(queryKey);
-  const similarSynonyms = synonyms.filter(({ headword }) => {
-    const dialectKey = getDialectKey(normalizeText(headword));
-    const consonantCount = Math.max(dialectKey.length, queryDialectKey.length);
-    return distance(dialectKey, queryDialectKey) <= (consonantCount >= MIN_LENGTH_FOR_UNEQUAL_KEYS ? 1 : 0);
-  });
-  return sortBy(similarSynonyms, ({ headword }) => distance(normalizeText(headword), queryKey));
 }
 
 function toSearchResult({
