@@ -1,5 +1,6 @@
+import uniqBy from "lodash/uniqBy";
 import { z } from "zod";
-import { GENDERS, WORD_TYPES } from "./entry";
+import { type Example, GENDERS, WORD_TYPES } from "./entry";
 
 /** Separates the items of a list within one cell of a lexicon file, so no item may contain it. */
 export const LIST_SEPARATOR = "|";
@@ -11,12 +12,20 @@ export type FieldErrorCode = "required" | "too_long" | "no_letters" | "garbled_t
 
 const INVISIBLE_CHARACTERS = /[\p{Cf}\p{Cs}\p{Noncharacter_Code_Point}]|(?!\s)\p{Cc}/gu;
 const LETTER_OR_DIGIT = /[\p{Ll}\p{Lu}\p{Lo}\p{Nd}]/u;
-// The replacement character, or a UTF-8 letter that was decoded as a Windows code page ("Ãª" for "ê").
-const DECODING_ARTIFACT = /\uFFFD|[ÃÄÅ][\u00A1-\u00BFŸž‡]/;
+// The replacement character, the NUL of UTF-16 read as UTF-8, or UTF-8 read as a Windows code page ("Ãª" for "ê").
+const DECODING_ARTIFACT = /\uFFFD|\0|[ÃÄÅ][\u00A1-\u00BFŸž‡]/;
 
 /** Returns `text` in NFC on one line, without invisible characters or repeated spaces. */
 export function cleanText(text: string): string {
   return text.replace(INVISIBLE_CHARACTERS, "").replace(/\s+/g, " ").trim().normalize("NFC");
+}
+
+export function getExampleKey(example: Example): string {
+  return `${example.zazaki}\n${example.turkish}`;
+}
+
+export function collapseExamples(examples: Example[]): Example[] {
+  return uniqBy(examples, getExampleKey);
 }
 
 function failWith(code: FieldErrorCode): { error: FieldErrorCode; abort: true } {
@@ -26,10 +35,10 @@ function failWith(code: FieldErrorCode): { error: FieldErrorCode; abort: true } 
 function createTextSchema(maxLength: number): z.ZodString {
   return z
     .string(failWith("required"))
+    .refine((text) => !DECODING_ARTIFACT.test(text), failWith("garbled_text"))
     .overwrite(cleanText)
     .min(1, failWith("required"))
     .max(maxLength, failWith("too_long"))
-    .refine((text) => !DECODING_ARTIFACT.test(text), failWith("garbled_text"))
     .regex(LETTER_OR_DIGIT, failWith("no_letters"));
 }
 
@@ -47,13 +56,15 @@ export const entryFieldsSchema = z.object({
   variants: createListSchema(MAX_LENGTHS.headword),
   tags: createListSchema(MAX_LENGTHS.tag),
   senses: createListSchema(MAX_LENGTHS.sense).min(1, failWith("required")),
-  examples: z.array(
-    z.object({
-      zazaki: createTextSchema(MAX_LENGTHS.example),
-      turkish: createTextSchema(MAX_LENGTHS.example),
-      source: createTextSchema(MAX_LENGTHS.source).nullable(),
-    }),
-  ),
+  examples: z
+    .array(
+      z.object({
+        zazaki: createTextSchema(MAX_LENGTHS.example),
+        turkish: createTextSchema(MAX_LENGTHS.example),
+        source: createTextSchema(MAX_LENGTHS.source).nullable(),
+      }),
+    )
+    .overwrite(collapseExamples),
   sources: createListSchema(MAX_LENGTHS.source),
   excludeFromGames: z.boolean(),
 });

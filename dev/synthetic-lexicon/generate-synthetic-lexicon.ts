@@ -89,16 +89,19 @@ function generateSense(sampler: Sampler, type: WordType, pools: EquivalentPools)
 
 function completeEntry(
   sampler: Sampler,
-  fields: Pick<LexiconEntry, "id" | "headword" | "type" | "senses">,
+  { id, headword, type, senses }: Pick<LexiconEntry, "id" | "headword" | "type" | "senses">,
 ): LexiconEntry {
   const [letter, replacement] = sampler.sampleItem(VARIANT_REPLACEMENTS);
-  const variant = fields.headword.replace(letter, replacement);
+  const variant = headword.replace(letter, replacement);
   return {
-    ...fields,
-    gender: fields.type === "noun" ? sampler.sampleItem(["m", "m", "f", "f", "none"] as const) : "none",
-    variants: sampler.sampleBoolean(0.3) && variant !== fields.headword ? [variant] : [],
+    id,
+    headword,
+    type,
+    senses,
+    gender: type === "noun" ? sampler.sampleItem(["m", "m", "f", "f", "none"] as const) : "none",
+    variants: sampler.sampleBoolean(0.3) && variant !== headword ? [variant] : [],
     tags: sampler.sampleBoolean(0.25) ? [sampler.sampleItem(TAGS)] : [],
-    examples: sampler.sampleBoolean(0.12) ? [generateExample(sampler, fields.headword)] : [],
+    examples: sampler.sampleBoolean(0.12) ? [generateExample(sampler, headword)] : [],
     sources: [SOURCE],
     audioId: null,
     excludeFromGames: false,

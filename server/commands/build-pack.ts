@@ -1,6 +1,7 @@
 import { statSync } from "node:fs";
 import path from "node:path";
 import { Command, InvalidArgumentError, Option } from "commander";
+import throttle from "lodash/throttle";
 import { CodedError } from "@/core/coded-error";
 import { ContentError } from "@/server/content/content-error";
 import { createDirectoryClipCache } from "@/server/import/directory-clip-cache";
@@ -10,7 +11,7 @@ import { TEXT_ENCODINGS, type TextEncoding } from "@/server/import/table";
 import type { ColumnMapping } from "@/server/import/table-layout";
 import { writeNextRelease } from "@/server/release/write-next-release";
 
-const CLIPS_PER_PROGRESS_LINE = 50;
+const PROGRESS_INTERVAL_MS = 2000;
 
 interface BuildOptions {
   outputDirectory: string;
@@ -33,16 +34,15 @@ function collectFile(filePath: string, filePaths: string[] = []): string[] {
   return [...filePaths, filePath];
 }
 
-function printProgress(completedCount: number, totalCount: number): void {
-  if (completedCount % CLIPS_PER_PROGRESS_LINE === 0 || completedCount === totalCount) {
-    console.error(`Audio: ${completedCount}/${totalCount}`);
-  }
-}
+const printProgress = throttle((completedCount: number, totalCount: number) => {
+  console.error(`Audio: ${completedCount}/${totalCount}`);
+}, PROGRESS_INTERVAL_MS);
 
 async function buildPack(filePaths: string[], { outputDirectory, column, encoding }: BuildOptions): Promise<void> {
   const cache = createDirectoryClipCache(path.join(outputDirectory, ".clip-cache"));
   const audio = { cache, onProgress: printProgress };
   const { entries, warnings } = await readLexiconFiles(filePaths, { mapping: column, encoding, audio });
+  printProgress.flush();
   for (const warning of warnings) {
     console.warn(warning);
   }

@@ -1,21 +1,27 @@
 import { sql } from "kysely";
+import sortBy from "lodash/sortBy";
 import { computeAudioId } from "@/server/audio/convert-audio";
 import type { Database } from "@/server/database/database";
 import { saveRevisions } from "./save-revisions";
 
-/** Returns the clip's audio id. `sourceHash` lets a later import of the same file skip its conversion. */
-export async function storeClip(
+/** Returns the clip's audio id. */
+export async function storeClip(database: Database, mp3Bytes: Buffer): Promise<string> {
+  await storeClips(database, [{ bytes: mp3Bytes, sourceHash: null }]);
+  return computeAudioId(mp3Bytes);
+}
+
+/** `sourceHash` lets a later import of the same file skip its conversion. */
+export async function storeClips(
   database: Database,
-  mp3Bytes: Buffer,
-  sourceHash: string | null = null,
-): Promise<string> {
-  const id = computeAudioId(mp3Bytes);
+  clips: { bytes: Buffer; sourceHash: string | null }[],
+): Promise<void> {
+  const rows = clips.map(({ bytes, sourceHash }) => ({ id: computeAudioId(bytes), bytes, sourceHash }));
+  // Concurrent batches may share clips; inserting them in the same order prevents a deadlock.
   await database
     .insertInto("clip")
-    .values({ id, bytes: mp3Bytes, sourceHash })
+    .values(sortBy(rows, "id"))
     .onConflict((conflict) => conflict.doNothing())
     .execute();
-  return id;
 }
 
 export async function findClip(database: Database, audioId: string): Promise<Buffer | null> {
@@ -23,15 +29,12 @@ export async function findClip(database: Database, audioId: string): Promise<Buf
   return row?.bytes ?? null;
 }
 
-/** Returns the id of the clip converted from a file, and protects it from `deleteUnusedClips` for another day. */
-export async function reuseClip(database: Database, sourceHash: string): Promise<string | null> {
-  const row = await database
-    .updateTable("clip")
-    .set({ storedAt: sql`now()` })
-    .where("sourceHash", "=", sourceHash)
-    .returning("id")
-    .executeTakeFirst();
-  return row?.id ?? null;
+/** Returns the ids of the clips that were imported from the files with `sourceHashes`, by source hash. */
+export async function findClipIdsBySource(database: Database, sourceHashes: string[]): Promise<Map<string, string>> {
+  const { rows } = await sql<{ id: string; sourceHash: string }>`
+    SELECT id, source_hash FROM clip WHERE source_hash = ANY(${sourceHashes})
+  `.execute(database);
+  return new Map(rows.map(({ id, sourceHash }) => [sourceHash, id]));
 }
 
 /** Returns the ids without a clip. The row lock makes it wait for a withdrawal that has not committed yet. */

@@ -1,4 +1,4 @@
-import type { CalendarContent } from "@/core/calendar/calendar-content";
+import type { CalendarNames, SpecialDay } from "@/core/calendar/calendar-content";
 import type { GuideSection } from "@/core/guide/guide-section";
 import type { LexiconEntry } from "@/core/lexicon/entry";
 import type { EntryFields } from "@/core/lexicon/entry-fields";
@@ -29,8 +29,8 @@ export interface EntryState {
 
 export interface DocumentContents {
   guide_section: GuideSection;
-  special_day: CalendarContent["specialDays"][number];
-  calendar_names: Omit<CalendarContent, "specialDays">;
+  special_day: SpecialDay;
+  calendar_names: CalendarNames;
 }
 
 export type DocumentKind = keyof DocumentContents;

@@ -51,7 +51,7 @@ export async function listUnpublishedChanges(
 ): Promise<UnpublishedChange[]> {
   const { rows } = await sql<UnpublishedChange>`
     SELECT kind, id, type, updated_by, updated_at, content -> 'senses' ->> 0 AS first_sense,
-      coalesce(content ->> 'headword', content ->> 'title', content ->> 'name') AS title
+      coalesce(content ->> 'headword', content ->> 'title', content ->> 'zazakiName', content ->> 'turkishName') AS title
     FROM ${CHANGES}
     WHERE type = coalesce(${type ?? null}, type)
     ORDER BY updated_at DESC, sort_key, id

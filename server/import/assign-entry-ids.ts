@@ -24,7 +24,7 @@ export function assignEntryIds(
     const onlyGender = findOnlyGender([...sameTypeEntries, ...group.map((row) => row.fields)]);
     for (const row of group) {
       const matches = matchEntries(row.fields, homographs, onlyGender);
-      const gender = row.fields.gender === "none" ? onlyGender : row.fields.gender;
+      const gender = resolveGender(row.fields.gender, onlyGender);
       if (matches.length <= 1) {
         idsByRow.set(row, matches[0]?.id ?? deriveEntryId(row.fields, gender, isIdTaken));
       }
@@ -40,21 +40,30 @@ function findOnlyGender(words: { gender: Gender }[]): Gender {
   return gender !== undefined && genders.size === 1 ? gender : "none";
 }
 
-/** Returns the `homographs` that a row may belong to. `onlyGender` stands in for an entry's missing gender. */
-function matchEntries(fields: EntryFields, homographs: LexiconEntry[], onlyGender: Gender): LexiconEntry[] {
-  const hasSenses = (entry: LexiconEntry): boolean => fields.senses.every((sense) => entry.senses.includes(sense));
-  const hasType = (entry: LexiconEntry): boolean => entry.type === fields.type;
-  const hasGender = (entry: LexiconEntry): boolean => entry.gender === fields.gender;
-
-  const compatibleEntries = homographs
-    .filter((entry) => hasType(entry) || (fields.type === "unspecified" && hasSenses(entry)))
+/** Returns the `homographs` that a row may belong to. `onlyGender` stands in for a missing gender on either side. */
+function matchEntries(
+  { type, gender, senses }: EntryFields,
+  homographs: LexiconEntry[],
+  onlyGender: Gender,
+): LexiconEntry[] {
+  const sameWordEntries = homographs.filter(
+    (entry) => entry.type === type && resolveGender(entry.gender, onlyGender) === resolveGender(gender, onlyGender),
+  );
+  // An entry that already has the row's senses also matches a row that leaves the type or gender out.
+  const sameSenseEntries = homographs
+    .filter((entry) => senses.every((sense) => entry.senses.includes(sense)))
     .filter(
       (entry) =>
-        hasGender(entry) || fields.gender === "none" || (entry.gender === "none" && fields.gender === onlyGender),
+        sameWordEntries.includes(entry) ||
+        ([entry.type, "unspecified"].includes(type) && [entry.gender, "none"].includes(gender)),
     );
-  const matches = [hasSenses, hasType, hasGender].reduce(preferEntries, compatibleEntries);
-  // Beside a masculine and a feminine entry, a row without a gender is an entry of its own.
-  return new Set(matches.map((entry) => entry.gender)).size > 1 ? [] : matches;
+  const candidates = sameSenseEntries.length > 0 ? sameSenseEntries : sameWordEntries;
+  const closestByType = preferEntries(candidates, (entry) => entry.type === type);
+  return preferEntries(closestByType, (entry) => entry.gender === gender);
+}
+
+function resolveGender(gender: Gender, onlyGender: Gender): Gender {
+  return gender === "none" ? onlyGender : gender;
 }
 
 /** Narrows `entries` to those that satisfy `isPreferred`, unless none does. */

@@ -1,23 +1,21 @@
 import { hash } from "node:crypto";
 import os from "node:os";
+import chunk from "lodash/chunk";
 import pMap from "p-map";
-import { AudioConversionError, convertAudio, MAX_CLIP_BYTES } from "@/server/audio/convert-audio";
+import { cacheClips, type ClipCache, type HashedAudio } from "./clip-cache";
 import type { LexiconRow } from "./parse-row";
 import { type ParsedRows, partitionResults } from "./parse-tables";
 import { createRowError, type RowError } from "./row-error";
 
-export const MAX_AUDIO_FILE_BYTES = 20_000_000;
+export const MAX_AUDIO_FILE_BYTES = 10_000_000;
+
+// Together with the size limit, these bound the memory that audio files take.
+const BATCH_SIZE = 16;
+const MAX_CONCURRENCY = 4;
 
 export interface AudioFile {
   sizeBytes: number;
   readBytes(): Promise<Buffer>;
-}
-
-/** Keeps converted clips by the SHA-256 of their source file, so that a file is converted once. */
-export interface ClipCache {
-  findAudioId(sourceHash: string): Promise<string | null>;
-  /** Returns the clip's audio id. */
-  saveClip(sourceHash: string, mp3Bytes: Buffer): Promise<string>;
 }
 
 interface ClipOptions {
@@ -28,43 +26,50 @@ interface ClipOptions {
 
 /** Sets `audioId` on each row that names an audio file. A missing or unreadable file makes its row invalid. */
 export async function attachClips({ rows, errors }: ParsedRows, options: ClipOptions): Promise<ParsedRows> {
-  const tasks = rows.flatMap((row) => (row.audioPath === null ? [] : [{ row, audioPath: row.audioPath }]));
-  const resultsByRow = new Map<LexiconRow, LexiconRow | RowError>();
-  await pMap(
-    tasks,
-    async ({ row, audioPath }) => {
-      resultsByRow.set(row, await attachClip(row, await options.findAudioFile(audioPath), options.cache));
-      options.onProgress(resultsByRow.size, tasks.length);
+  const audioRows = rows.filter((row) => row.audioPath !== null);
+  let completedCount = 0;
+  const batchResults = await pMap(
+    chunk(audioRows, BATCH_SIZE),
+    async (batch) => {
+      const results = await attachBatch(batch, options);
+      completedCount += batch.length;
+      options.onProgress(completedCount, audioRows.length);
+      return results;
     },
-    { concurrency: os.availableParallelism() },
+    { concurrency: Math.min(os.availableParallelism(), MAX_CONCURRENCY) },
   );
+  const resultsByRow = new Map(batchResults.flat().map((result, index) => [audioRows[index], result]));
   return partitionResults([...errors, ...rows.map((row) => resultsByRow.get(row) ?? row)]);
 }
 
-async function attachClip(row: LexiconRow, file: AudioFile | null, cache: ClipCache): Promise<LexiconRow | RowError> {
+async function attachBatch(rows: LexiconRow[], options: ClipOptions): Promise<(LexiconRow | RowError)[]> {
+  const sources = await Promise.all(rows.map((row) => readSource(row, options)));
+  const outcomes = await cacheClips(
+    sources.filter((source) => "bytes" in source),
+    options.cache,
+  );
+  return sources.map((source) => {
+    if ("code" in source) {
+      return source;
+    }
+    const outcome = outcomes.get(source.sourceHash);
+    return typeof outcome === "string"
+      ? { ...source.row, audioId: outcome }
+      : createRowError(source.row, "audio", outcome?.code ?? "invalid_audio");
+  });
+}
+
+async function readSource(
+  row: LexiconRow,
+  options: ClipOptions,
+): Promise<(HashedAudio & { row: LexiconRow }) | RowError> {
+  const file = await options.findAudioFile(row.audioPath ?? "");
   if (file === null) {
     return createRowError(row, "audio", "missing_audio");
   }
   if (file.sizeBytes > MAX_AUDIO_FILE_BYTES) {
     return createRowError(row, "audio", "audio_too_large");
   }
-  try {
-    return { ...row, audioId: await storeAudio(await file.readBytes(), cache) };
-  } catch (error) {
-    if (error instanceof AudioConversionError) {
-      return createRowError(row, "audio", error.code);
-    }
-    throw error;
-  }
-}
-
-async function storeAudio(bytes: Buffer, cache: ClipCache): Promise<string> {
-  const sourceHash = hash("sha256", bytes);
-  const cachedAudioId = await cache.findAudioId(sourceHash);
-  return cachedAudioId ?? cache.saveClip(sourceHash, isMp3Clip(bytes) ? bytes : await convertAudio(bytes));
-}
-
-/** An mp3 starts with an ID3 tag or a Layer III frame. It is used as it is, since encoding again loses quality. */
-function isMp3Clip(bytes: Buffer): boolean {
-  return bytes.length <= MAX_CLIP_BYTES && /^(494433|ff[ef][23ab])/.test(bytes.toString("hex", 0, 3));
+  const bytes = await file.readBytes();
+  return { row, bytes, sourceHash: hash("sha256", bytes) };
 }

@@ -1,6 +1,6 @@
 import union from "lodash/union";
-import uniqBy from "lodash/uniqBy";
 import type { Example, LexiconEntry } from "@/core/lexicon/entry";
+import { collapseExamples, getExampleKey } from "@/core/lexicon/entry-fields";
 import type { LexiconField } from "./lexicon-fields";
 import type { LexiconRow } from "./parse-row";
 
@@ -59,14 +59,6 @@ export function replaceMappedFields(entry: LexiconEntry, rows: RowGroup): Lexico
     audioId: replacement.audioId ?? entry.audioId,
     excludeFromGames: selectEntry("exclude_from_games").excludeFromGames,
   };
-}
-
-function getExampleKey(example: Example): string {
-  return `${example.zazaki}\n${example.turkish}`;
-}
-
-function collapseExamples(examples: Example[]): Example[] {
-  return uniqBy(examples, getExampleKey);
 }
 
 function restoreExampleSources(examples: Example[], previousExamples: Example[]): Example[] {

@@ -1,10 +1,10 @@
-import { existsSync } from "node:fs";
+import { existsSync, readFileSync } from "node:fs";
 import { mkdir, readFile } from "node:fs/promises";
 import path from "node:path";
 import { computeAudioId } from "@/server/audio/convert-audio";
 import type { ClipReader } from "@/server/release/write-audio-files";
 import { writeFileAtomically } from "@/server/release/write-file-atomically";
-import type { ClipCache } from "./attach-clips";
+import type { ClipCache } from "./clip-cache";
 
 interface DirectoryClipCache extends ClipCache {
   /** Reads a clip that this cache has found or saved. */
@@ -22,14 +22,18 @@ export function createDirectoryClipCache(cacheDirectory: string): DirectoryClipC
   }
 
   return {
-    async findAudioId(sourceHash) {
-      const clipFile = getClipFile(sourceHash);
-      return existsSync(clipFile) ? registerClip(sourceHash, await readFile(clipFile)) : null;
+    async findAudioIds(sourceHashes) {
+      const cachedHashes = sourceHashes.filter((sourceHash) => existsSync(getClipFile(sourceHash)));
+      return new Map(
+        cachedHashes.map((sourceHash) => [sourceHash, registerClip(sourceHash, readFileSync(getClipFile(sourceHash)))]),
+      );
     },
-    async saveClip(sourceHash, mp3Bytes) {
+    async saveClips(clips) {
       await mkdir(cacheDirectory, { recursive: true });
-      await writeFileAtomically(getClipFile(sourceHash), mp3Bytes);
-      return registerClip(sourceHash, mp3Bytes);
+      for (const { sourceHash, bytes } of clips) {
+        await writeFileAtomically(getClipFile(sourceHash), bytes);
+        registerClip(sourceHash, bytes);
+      }
     },
     async readClip(audioId) {
       const sourceHash = sourceHashesByAudioId.get(audioId);

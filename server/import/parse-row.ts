@@ -28,7 +28,7 @@ export interface LexiconRow extends SourceRow {
 const PLURAL_TAG = "çoğul";
 const GENDERS_BY_LABEL: Record<GenderLabel, Gender> = { masculine: "m", feminine: "f", plural: "none", none: "none" };
 const OPTIONAL_ID = /^[\w-]{0,64}$/;
-const OPTIONAL_REVISION = /^([1-9]\d{0,8})?$/;
+const OPTIONAL_REVISION = /^([1-9]\d{0,8}([.,]0{1,2})?)?$/;
 // A spreadsheet evaluates an affix such as "-êr" as a formula and saves the error, in English or Turkish.
 const FORMULA_ERROR = /^#(NAME\?|AD\?|REF!|BAŞV!|VALUE!|DEĞER!|N\/A|YOK|ERROR!)$/;
 
@@ -82,9 +82,11 @@ export function parseRow(row: SourceRow, findGender: GenderLookup): LexiconRow |
   }
   const revision = getText(row, "revision");
   return {
-    ...row,
+    line: row.line,
+    cells: row.cells,
+    layout: row.layout,
     id: getText(row, "id"),
-    revision: revision === null ? null : Number(revision),
+    revision: revision === null ? null : parseInt(revision),
     fields: result.data,
     audioPath: getCell(row, "audio").trim().replaceAll("\\", "/") || null,
     audioId: null,

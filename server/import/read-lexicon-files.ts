@@ -3,9 +3,10 @@ import path from "node:path";
 import { CodedError } from "@/core/coded-error";
 import type { LexiconEntry } from "@/core/lexicon/entry";
 import { CONTENT_DIRECTORY } from "@/server/content/read-reference-content";
-import { attachClips, type AudioFile, type ClipCache } from "./attach-clips";
+import { attachClips, type AudioFile } from "./attach-clips";
+import type { ClipCache } from "./clip-cache";
 import { listUnusedClipRows, mergeRows } from "./merge-rows";
-import { type ParsedRows, parseTables } from "./parse-tables";
+import { type ParsedRows, type ParsedTables, parseTables } from "./parse-tables";
 import { readTables } from "./read-tables";
 import { formatRowError, formatRowLocation, type RowError, sortRowErrors } from "./row-error";
 import type { TextEncoding } from "./table";
@@ -28,13 +29,13 @@ interface Lexicon {
 export async function readLexiconFiles(filePaths: string[], options: ReadOptions = {}): Promise<Lexicon> {
   const { mapping = {}, encoding = "utf-8", audio } = options;
   const files: ParsedRows[] = [];
-  const sheetWarnings: string[] = [];
+  const tableWarnings: string[] = [];
   for (const filePath of filePaths) {
     const parsed = parseTables(filePath, await readTables(filePath, await readFile(filePath), encoding), mapping);
     const findAudioFile = (audioPath: string): Promise<AudioFile | null> =>
       findFile(path.resolve(path.dirname(filePath), audioPath));
     files.push(audio === undefined ? parsed : await attachClips(parsed, { ...audio, findAudioFile }));
-    sheetWarnings.push(...parsed.skippedTableNames.map((name) => `${name}: skipped; it lacks the required columns`));
+    tableWarnings.push(...listTableWarnings(parsed));
   }
 
   const rows = files.flatMap((file) => file.rows);
@@ -46,7 +47,7 @@ export async function readLexiconFiles(filePaths: string[], options: ReadOptions
     (row) => `${formatRowLocation(row)}: clip not used; "${row.fields.headword}" keeps its first clip`,
   );
   const entries = [...result.mergedEntries.values()].map(({ entry }) => entry);
-  return { entries, warnings: [...sheetWarnings, ...clipWarnings] };
+  return { entries, warnings: [...tableWarnings, ...clipWarnings] };
 }
 
 export async function readStarterLexicon(): Promise<LexiconEntry[]> {
@@ -59,6 +60,16 @@ export async function readStarterLexicon(): Promise<LexiconEntry[]> {
 async function findFile(filePath: string): Promise<AudioFile | null> {
   const stats = await stat(filePath).catch(() => null);
   return stats?.isFile() ? { sizeBytes: stats.size, readBytes: () => readFile(filePath) } : null;
+}
+
+function listTableWarnings({ rows, skippedTableNames }: ParsedTables): string[] {
+  const layouts = [...new Set(rows.map((row) => row.layout))];
+  const columnWarnings = layouts.flatMap(({ tableName, header, columnIndexes }) => {
+    const usedIndexes = new Set(columnIndexes.values());
+    const unusedHeaders = header.cells.filter((cell, index) => cell.trim() !== "" && !usedIndexes.has(index));
+    return unusedHeaders.length === 0 ? [] : [`${tableName}: columns not used: ${unusedHeaders.join(", ")}`];
+  });
+  return [...skippedTableNames.map((name) => `${name}: skipped; it lacks the required columns`), ...columnWarnings];
 }
 
 function formatRowErrors(errors: RowError[]): string {

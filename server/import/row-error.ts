@@ -27,7 +27,7 @@ const CAUSES = {
   invalid_sibling: "another row with this id is invalid",
   stale_revision: "the entry has changed since this revision",
   deleted_id: "the id belongs to a deleted entry with another headword",
-  ambiguous_entry: "several entries have this headword, type and gender; give the row an id",
+  ambiguous_entry: "several entries match the row; give it a type, a gender or an id",
 };
 
 export type RowErrorCode = keyof typeof CAUSES;

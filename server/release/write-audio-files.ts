@@ -1,7 +1,10 @@
 import { hash } from "node:crypto";
+import { readFileSync } from "node:fs";
 import { mkdir, readdir, stat } from "node:fs/promises";
 import path from "node:path";
 import type { Readable } from "node:stream";
+import { buffer } from "node:stream/consumers";
+import chunk from "lodash/chunk";
 import pMap from "p-map";
 import { ZipFile } from "yazl";
 import type { Manifest } from "@/core/api/manifest";
@@ -11,6 +14,7 @@ import { writeFileAtomically } from "./write-file-atomically";
 export type ClipReader = (audioId: string) => Promise<Buffer | null>;
 
 const WRITE_CONCURRENCY = 8;
+const CLIPS_PER_ZIP_CHUNK = 100;
 // A DOS timestamp is in local time, so a local date gives the same bytes in every time zone.
 const ZIP_ENTRY_OPTIONS = { compress: false, mtime: new Date(2000, 0, 1), forceDosTimestamp: true, mode: 0o100644 };
 
@@ -36,7 +40,7 @@ export async function writeAudioFiles(
   const zipName = `pack-${hash("sha256", sortedIds.join()).slice(0, 16)}.zip`;
   const zipPath = path.join(audioDirectory, zipName);
   if (!existingNames.has(zipName)) {
-    await writeFileAtomically(zipPath, createZipStream(audioDirectory, sortedIds));
+    await writeFileAtomically(zipPath, generateZip(audioDirectory, sortedIds));
   }
   return { url: `/audio/${zipName}`, sizeBytes: (await stat(zipPath)).size };
 }
@@ -52,13 +56,27 @@ async function writeClip(audioDirectory: string, audioId: string, mp3Bytes: Buff
   await writeFileAtomically(path.join(audioDirectory, `${audioId}.mp3`), mp3Bytes);
 }
 
-function createZipStream(audioDirectory: string, audioIds: string[]): Readable {
+/**
+ * Yields the zip a few clips at a time. The app binary-searches its central directory, so the entries must stay
+ * uncompressed and sorted, with names of equal length and no comments.
+ */
+async function* generateZip(audioDirectory: string, sortedIds: string[]): AsyncGenerator<Buffer> {
   const zip = new ZipFile();
-  const stream = zip.outputStream as Readable;
-  zip.on("error", (error: Error) => stream.destroy(error));
-  for (const audioId of audioIds) {
-    zip.addFile(path.join(audioDirectory, `${audioId}.mp3`), `${audioId}.mp3`, ZIP_ENTRY_OPTIONS);
+  const output = zip.outputStream as Readable;
+  for (const audioIds of chunk(sortedIds, CLIPS_PER_ZIP_CHUNK)) {
+    for (const fileName of audioIds.map((audioId) => `${audioId}.mp3`)) {
+      zip.addBuffer(readFileSync(path.join(audioDirectory, fileName)), fileName, ZIP_ENTRY_OPTIONS);
+    }
+    yield readBufferedBytes(output);
   }
   zip.end();
-  return stream;
+  yield await buffer(output);
+}
+
+function readBufferedBytes(stream: Readable): Buffer {
+  const parts: Buffer[] = [];
+  while (stream.readableLength > 0) {
+    parts.push(stream.read() as Buffer);
+  }
+  return Buffer.concat(parts);
 }

@@ -5,7 +5,7 @@ import path from "node:path";
 /** Writes under a temporary name and renames, so that readers never see a partial file at `filePath`. */
 export async function writeFileAtomically(
   filePath: string,
-  data: string | Buffer | NodeJS.ReadableStream,
+  data: string | Buffer | AsyncIterable<Buffer>,
 ): Promise<void> {
   const temporaryPath = path.join(path.dirname(filePath), `.${randomUUID()}.tmp`);
   try {

@@ -75,8 +75,7 @@ function getChangeUrl({ kind, id }: UnpublishedChange): string {
     case "guide_section":
       return `${ADMIN_PATHS.guide}/${id}`;
     case "special_day":
-      return `${ADMIN_PATHS.calendar}/${id}`;
     case "calendar_names":
-      return ADMIN_PATHS.calendar;
+      return `${ADMIN_PATHS.calendar}/${id}`;
   }
 }

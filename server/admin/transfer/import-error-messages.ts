@@ -60,7 +60,7 @@ export const IMPORT_ERROR_MESSAGES = defineMessages<{
       invalid_sibling: "Aynı kimliği taşıyan başka bir satır hatalı.",
       stale_revision: "Bu madde, dosya dışa aktarıldıktan sonra değişti. Yeniden dışa aktar.",
       deleted_id: "Bu kimlik silinmiş başka bir maddenin. Kimliği boş bırak.",
-      ambiguous_entry: "Sözlükte bu yazım, tür ve cinste birden çok madde var. Kimliğini yaz.",
+      ambiguous_entry: "Bu satır birden çok maddeye uyuyor. Türünü, cinsini ya da kimliğini yaz.",
     },
   },
   en: {
@@ -111,7 +111,7 @@ export const IMPORT_ERROR_MESSAGES = defineMessages<{
       invalid_sibling: "Another row with the same id is invalid.",
       stale_revision: "This entry changed after the file was exported. Export it again.",
       deleted_id: "This id belongs to another, deleted entry. Leave the id empty.",
-      ambiguous_entry: "Several entries have this spelling, type and gender. Give the row an id.",
+      ambiguous_entry: "This row matches several entries. Give it a type, a gender or an id.",
     },
   },
 });

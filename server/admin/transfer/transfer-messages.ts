@@ -9,7 +9,7 @@ export const TRANSFER_MESSAGES = defineMessages({
   tr: {
     guideTitle: "Yazım kılavuzu ve takvim",
     guideDescription:
-      "Hazır yazım kılavuzunu, ay ve gün adlarını ve özel günleri yükle. Kılavuzu ve özel günleri sonra düzenleyebilirsin.",
+      "Hazır yazım kılavuzunu, ay ve gün adlarını ve özel günleri yükle. Hepsini sonra düzenleyebilirsin.",
     loadGuide: "Kılavuzu ve takvimi yükle",
     guideLoaded: "Yazım kılavuzu ve takvim yüklendi.",
     starterTitle: "Başlangıç sözlüğü",
@@ -57,7 +57,7 @@ export const TRANSFER_MESSAGES = defineMessages({
   en: {
     guideTitle: "Spelling guide and calendar",
     guideDescription:
-      "Load the bundled spelling guide, month and weekday names, and special days. You can edit the guide and the special days afterwards.",
+      "Load the bundled spelling guide, month and weekday names, and special days. You can edit them afterwards.",
     loadGuide: "Load the guide and calendar",
     guideLoaded: "The spelling guide and calendar were loaded.",
     starterTitle: "Starter lexicon",

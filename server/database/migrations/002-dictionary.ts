@@ -17,10 +17,9 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     CREATE TABLE clip (
       id text PRIMARY KEY,
       bytes bytea NOT NULL,
-      source_hash text,
+      source_hash text UNIQUE,
       stored_at timestamptz NOT NULL DEFAULT now()
     );
-    CREATE INDEX clip_by_source ON clip (source_hash);
 
     CREATE TABLE entry (
       ${ENTRY_STATE_COLUMNS},

@@ -1,5 +1,5 @@
 import clamp from "lodash/clamp";
-import writeXlsxFile, { type Cell } from "write-excel-file/node";
+import writeXlsxFile, { type Cell } from "write-excel-file/universal";
 
 /** With this number format, a spreadsheet keeps a cell such as "=x" or "-êr" as text, also after it is edited. */
 const TEXT_FORMAT = "@";
@@ -8,13 +8,13 @@ const MIN_COLUMN_WIDTH = 10;
 const MAX_COLUMN_WIDTH = 48;
 
 /** Returns an XLSX file with a sheet for each table. The first row of a table is its header. */
-export function writeWorkbook(tables: string[][][]): Promise<Buffer> {
+export async function writeWorkbook(tables: string[][][]): Promise<Buffer> {
   const sheets = tables.map((rows) => ({
     data: rows.map((cells, rowIndex) => cells.map((value) => createCell(value, rowIndex === 0))),
     columns: rows[0]?.map((_, columnIndex) => ({ width: measureColumn(rows, columnIndex) })),
     stickyRowsCount: 1,
   }));
-  return writeXlsxFile(sheets).toBuffer();
+  return Buffer.from(await writeXlsxFile(sheets).toArrayBuffer());
 }
 
 function createCell(value: string, isHeader: boolean): Cell {

@@ -4,7 +4,7 @@ import os from "node:os";
 import path from "node:path";
 import { buffer } from "node:stream/consumers";
 import type { Database } from "@/server/database/database";
-import { reuseClip, storeClip } from "@/server/dictionary/clip-store";
+import { findClipIdsBySource, storeClips } from "@/server/dictionary/clip-store";
 import { attachClips } from "@/server/import/attach-clips";
 import { readLexiconArchive } from "@/server/import/lexicon-archive";
 import { type ParsedTables, parseTables } from "@/server/import/parse-tables";
@@ -55,8 +55,8 @@ async function parseArchive(
     const rowsWithClips = await attachClips(parsed, {
       findAudioFile,
       cache: {
-        findAudioId: (sourceHash) => reuseClip(database, sourceHash),
-        saveClip: (sourceHash, mp3Bytes) => storeClip(database, mp3Bytes, sourceHash),
+        findAudioIds: (sourceHashes) => findClipIdsBySource(database, sourceHashes),
+        saveClips: (clips) => storeClips(database, clips),
       },
       onProgress: (completedCount, totalCount) => onProgress({ step: "audio", completedCount, totalCount }),
     });
