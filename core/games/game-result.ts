@@ -6,7 +6,7 @@ export const GAMES = ["daily", "guess", "match"] as const;
 export type Game = (typeof GAMES)[number];
 
 export const MAX_SCORES: Record<Game, number> = { daily: 6, guess: 6, match: 10 };
-export const MIN_WINNING_SCORES: Record<Game, number> = { daily: 1, guess: 1, match: 7 };
+const MIN_WINNING_SCORES: Record<Game, number> = { daily: 1, guess: 1, match: 7 };
 
 const entrySummarySchema = z.object({
   id: z.string(),

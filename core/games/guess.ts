@@ -4,7 +4,7 @@ import { type GameOutcome, MAX_SCORES } from "./game-result";
 import { getKey, type LetterState, splitLetters, toKeySequence } from "./letters";
 
 export const MAX_LIFE_COUNT = MAX_SCORES.guess;
-const GRID_COLUMN_COUNT = 5;
+const MAX_GRID_COLUMN_COUNT = 7;
 
 export interface GuessGame {
   answer: EntrySummary;
@@ -40,6 +40,7 @@ export function getGuessOutcome(game: GuessGame): GameOutcome | null {
   if (score > 0 && listAnswerLetters(game).some(({ isFound }) => !isFound)) {
     return null;
   }
-  const grid = chunk([...game.keyStates.values()], GRID_COLUMN_COUNT);
+  const states = [...game.keyStates.values()];
+  const grid = states.length <= MAX_GRID_COLUMN_COUNT ? [states] : chunk(states, Math.ceil(states.length / 2));
   return { game: "guess", score, puzzleDate: null, grid, entries: [game.answer] };
 }

@@ -19,7 +19,7 @@ async function sampleRounds(extraEntries) {
 }
 
 function createSeededRandom() {
-  const values = fc.sample(fc.noBias(fc.nat(99_999)), { seed: 2027, numRuns: 2000 });
+  const values = fc.sample(fc.noBias(fc.nat(99_999)), { seed: 2027, numRuns: 10_000 });
   return () => values.pop() / 100_000;
 }
 
@@ -107,4 +107,13 @@ test("offers the same two words together when their senses differ", async () => 
   const rounds = await sampleRounds([createEntry("sere", "baş"), createEntry("qafike", "kafa")]);
 
   expect(listIdsOfferedWith(rounds, "sere")).toContain("qafike");
+});
+
+test("offers new distractors while there are any", async () => {
+  const { content } = await selectMatchRounds(openTestPack({ entries: GAME_ENTRIES }), 0, createSeededRandom());
+
+  const distractors = content
+    .slice(0, 3)
+    .flatMap(({ answer, options }) => options.filter((option) => option !== answer));
+  expect(new Set(distractors.map((entry) => entry.id)).size).toBe(9);
 });

@@ -1,3 +1,4 @@
+import sortBy from "lodash/sortBy";
 import type { EntrySummary } from "@/core/lexicon/entry";
 import type { SqlReader } from "@/core/sql-database";
 import { splitWords } from "@/core/text/find-words";
@@ -34,7 +35,7 @@ export async function selectMatchRounds(
 ): Promise<WordSelection<MatchRound[]> | null> {
   const rounds: MatchRound[] = [];
   for (const word of await listGameWords(pack, { startPosition, limit: ANSWER_CANDIDATE_COUNT })) {
-    const options = await selectOptions(pack, word, random);
+    const options = selectOptions(word, await listDistractorCandidates(pack, word, rounds, random), random);
     if (options !== null) {
       rounds.push({ answer: word.entry, options });
     }
@@ -45,13 +46,24 @@ export async function selectMatchRounds(
   return null;
 }
 
-/** Returns `answer` at a random index among words of its type. No two of them have a Turkish word in common. */
-async function selectOptions(pack: SqlReader, answer: GameWord, random: () => number): Promise<EntrySummary[] | null> {
+/** Returns words of the type of `answer` in random order, with those that `earlierRounds` offered last. */
+async function listDistractorCandidates(
+  pack: SqlReader,
+  answer: GameWord,
+  earlierRounds: MatchRound[],
+  random: () => number,
+): Promise<GameWord[]> {
   const candidates = await listGameWords(pack, {
     startPosition: getRandomPosition(random),
     limit: DISTRACTOR_CANDIDATE_COUNT,
     type: answer.entry.type,
   });
+  const offeredIds = new Set(earlierRounds.flatMap((round) => round.options.map((option) => option.id)));
+  return sortBy(candidates, ({ entry }) => offeredIds.has(entry.id), random);
+}
+
+/** Returns `answer` at a random index among three of `candidates`. No two of them have a Turkish word in common. */
+function selectOptions(answer: GameWord, candidates: GameWord[], random: () => number): EntrySummary[] | null {
   const usedWords = listTurkishWords(answer);
   const options: EntrySummary[] = [];
   for (const candidate of candidates) {

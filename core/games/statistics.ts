@@ -11,7 +11,7 @@ export interface ScoreCount {
   count: number;
 }
 
-export interface Totals {
+interface Totals {
   playedCount: number;
   wonCount: number;
   winPercent: number;

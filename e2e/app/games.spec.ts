@@ -78,18 +78,10 @@ test("Meaning match is won, played again and lost", async ({ page, starterDirect
   const words = await readGameWords(starterDirectory);
   await page.getByRole("button", { name: "Meaning match" }).click();
 
-  await playMatchRounds(
-    page,
-    words,
-    times(10, () => true),
-  );
+  await playMatchRounds(page, words, { correctCount: 10 });
   await expectResultCard(page, "10 / 10");
 
   await page.getByRole("button", { name: "Play again" }).click();
-  await playMatchRounds(
-    page,
-    words,
-    times(10, (index) => index < 3),
-  );
+  await playMatchRounds(page, words, { correctCount: 3, wrongCount: 7 });
   await expectResultCard(page, "3 / 10");
 });

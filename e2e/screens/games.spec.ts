@@ -1,4 +1,3 @@
-import times from "lodash/times";
 import { toLocalDate } from "@/core/dates/local-date";
 import { installDictionary } from "@/e2e/support/app-actions";
 import { expect, test } from "@/e2e/support/app-fixtures";
@@ -80,7 +79,7 @@ test("guess the word", async ({ page, starterDirectory }) => {
 test("meaning match", async ({ page, starterDirectory }) => {
   const words = await readGameWords(starterDirectory);
   await page.getByRole("button", { name: "Anlam eşleştirme" }).click();
-  await playMatchRounds(page, words, [true, true]);
+  await playMatchRounds(page, words, { correctCount: 2 });
   await selectMatchOption(page, words, false);
   await captureGameScreen(page, "match-incorrect");
   await captureHelp(page, "match");
@@ -91,11 +90,7 @@ test("meaning match", async ({ page, starterDirectory }) => {
   await captureGameScreen(page, "match-timeout");
 
   await page.getByRole("button", { name: "Devam et" }).click();
-  await playMatchRounds(
-    page,
-    words,
-    times(6, () => true),
-  );
+  await playMatchRounds(page, words, { correctCount: 6 });
   await expectResultCard(page, "8 / 10");
   await captureGameScreen(page, "match-result");
 });

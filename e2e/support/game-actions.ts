@@ -81,11 +81,11 @@ export async function selectMatchOption(page: Page, words: EntrySummary[], isCor
   await page.getByRole("button", { name, exact: true }).click();
 }
 
-/** Plays one round for each of `correctFlags`. */
-export async function playMatchRounds(page: Page, words: EntrySummary[], correctFlags: boolean[]) {
-  for (const isCorrect of correctFlags) {
+/** Plays `correctCount` rounds correctly, then `wrongCount` rounds wrongly. */
+export async function playMatchRounds(page: Page, words: EntrySummary[], { correctCount = 0, wrongCount = 0 }) {
+  for (let index = 0; index < correctCount + wrongCount; index++) {
     await expect(page.getByText(/^(What is it in Turkish|Türkçesi nedir)\?$/)).toBeVisible();
-    await selectMatchOption(page, words, isCorrect);
+    await selectMatchOption(page, words, index < correctCount);
     await page.getByRole("button", { name: /^(Continue|See the result|Devam et|Sonucu gör)$/ }).click();
   }
 }

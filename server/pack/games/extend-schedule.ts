@@ -30,10 +30,11 @@ export function extendSchedule(
   const puzzlePool = dailyPool.filter((word) => word.keySequence.length === PUZZLE_WORD_LENGTH);
 
   function getPublishedAssignments(field: Exclude<keyof ScheduleDay, "date">, pool: EligibleWord[]): Assignments {
-    const entryIds = dates.map((date) => publishedDays.get(date)?.[field]);
+    const entryIds = dates.map((date) => publishedDays.get(date)?.[field] ?? "");
     const entryIdSet = new Set(entryIds);
     const publishedWords = pool.filter((word) => entryIdSet.has(word.entry.id));
-    return entryIds.map((entryId) => publishedWords.find((word) => word.entry.id === entryId));
+    const wordsById = new Map(publishedWords.map((word) => [word.entry.id, word]));
+    return entryIds.map((entryId) => wordsById.get(entryId));
   }
 
   const publishedAnswers = getPublishedAssignments("puzzleEntryId", puzzlePool);

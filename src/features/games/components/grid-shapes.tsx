@@ -18,8 +18,7 @@ export function GridShapes({ grid, colors, left, top, squareSize, gap }: GridSha
       {row.map((state, columnIndex) => (
         <Rect
           key={columnIndex}
-          x={left + columnIndex * (squareSize + gap)}
-          y={top + rowIndex * (squareSize + gap)}
+          transform={`translate(${left + columnIndex * (squareSize + gap)} ${top + rowIndex * (squareSize + gap)})`}
           width={squareSize}
           height={squareSize}
           rx={squareSize / 5}

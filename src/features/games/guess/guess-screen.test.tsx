@@ -1,10 +1,12 @@
 import { screen } from "@testing-library/react-native";
 import { notificationAsync } from "expo-haptics";
 import { AccessibilityInfo } from "react-native";
+import { gameResultSchema } from "@/core/games/game-result";
 import { findResultCardLabel, pressKeys, swapPack } from "@/dev/testing/game-actions";
 import { pressControl, renderApp, restartApp } from "@/dev/testing/render-app";
 import { createTestDevice } from "@/dev/testing/test-device";
 import { createEntry } from "@/dev/testing/test-pack";
+import { listGameResults } from "@/src/features/games/results/result-queries";
 
 jest.mock("expo-haptics", () => ({
   ...jest.requireActual("expo-haptics"),
@@ -91,4 +93,13 @@ test("keeps the game in progress when the pack is swapped", async () => {
 
   expect(screen.getByText("köpek")).toBeOnTheScreen();
   expect(screen.getByLabelText("Word: k, u, blank, blank, k")).toBeOnTheScreen();
+});
+
+test("stores one result that a backup accepts", async () => {
+  const { userDatabase } = await renderApp(createTestDevice({ entries }), URL);
+
+  await pressKeys("abcdekutif");
+
+  const results = await listGameResults(userDatabase);
+  expect(gameResultSchema.array().parse(results)).toMatchObject([{ game: "guess", score: 1, maxScore: 6 }]);
 });

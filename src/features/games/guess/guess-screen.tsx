@@ -5,7 +5,6 @@ import Animated from "react-native-reanimated";
 import { countRemainingLives, createGuessGame, getGuessOutcome, guessLetter } from "@/core/games/guess";
 import { selectGuessAnswer } from "@/core/games/select-words";
 import type { EntrySummary } from "@/core/lexicon/entry";
-import { formatGrammar } from "@/src/features/entry/format-grammar";
 import { GameLayout } from "@/src/features/games/components/game-layout";
 import { GameLoader } from "@/src/features/games/components/game-loader";
 import { LetterKeyboard } from "@/src/features/games/components/letter-keyboard";
@@ -16,16 +15,15 @@ import { useGameResult } from "@/src/features/games/results/use-game-result";
 import { useDelayedValue } from "@/src/features/games/use-delayed-value";
 import { selectNextWords } from "@/src/features/games/word-cursor";
 import { AppText } from "@/src/lib/components/app-text";
-import { Card } from "@/src/lib/components/card";
 import { readPack } from "@/src/lib/data/pack-store";
 import type { Runtime } from "@/src/lib/runtime";
 import { SCREEN_MARGIN } from "@/src/lib/theme/theme";
+import { ClueCard } from "./clue-card";
 import { HiddenWord } from "./hidden-word";
 import { LifeCounter } from "./life-counter";
 import { reportGuess } from "./report-guess";
 
 const RESULT_DELAY_MS = 1600;
-const MAX_LARGE_CLUE_LENGTH = 14;
 
 export function GuessScreen(): ReactNode {
   return (
@@ -96,31 +94,7 @@ function ActiveGuessGame({ answer, onRestart }: { answer: EntrySummary; onRestar
   );
 }
 
-function ClueCard({ answer }: { answer: EntrySummary }): ReactNode {
-  const { t } = useTranslation();
-  return (
-    <Card accessible style={styles.clue}>
-      <AppText variant="secondary" color="textMuted" align="center">
-        {t("games.guess.prompt")}
-      </AppText>
-      <AppText
-        variant="title"
-        align="center"
-        maxFontSizeMultiplier={1.5}
-        style={answer.firstSense.length <= MAX_LARGE_CLUE_LENGTH && styles.largeSense}
-      >
-        {answer.firstSense}
-      </AppText>
-      <AppText variant="italic" color="textMuted" align="center">
-        {formatGrammar(answer, t)}
-      </AppText>
-    </Card>
-  );
-}
-
 const styles = StyleSheet.create({
   content: { flexGrow: 1, paddingHorizontal: SCREEN_MARGIN },
   question: { flexGrow: 1, justifyContent: "center", gap: 32, paddingVertical: 16 },
-  clue: { gap: 4, paddingVertical: 24 },
-  largeSense: { fontSize: 32, lineHeight: 42 },
 });

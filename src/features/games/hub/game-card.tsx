@@ -22,13 +22,13 @@ interface GameCardProps {
 export function GameCard({ game, bestScore, badge }: GameCardProps): ReactNode {
   const { t } = useTranslation();
   const palette = usePalette();
-  const illustrationSize = useIsCompact() ? 60 : 76;
+  const isCompact = useIsCompact();
   return (
     <Touchable
       onPress={() => router.navigate(`/games/${game}`)}
-      style={[styles.card, { backgroundColor: palette.surface }]}
+      style={[styles.card, isCompact && styles.compactCard, { backgroundColor: palette.surface }]}
     >
-      <GameIllustration game={game} size={illustrationSize} />
+      <GameIllustration game={game} size={isCompact ? 64 : 76} />
       <View style={styles.texts}>
         <AppText variant="heading">{t(`games.${game}.title`)}</AppText>
         <AppText variant="secondary" color="textMuted">
@@ -59,6 +59,7 @@ function formatBestScore(game: Game, bestScore: number | null, t: TFunction): st
 
 const styles = StyleSheet.create({
   card: { flexDirection: "row", alignItems: "center", gap: 16, padding: 16, borderRadius: RADIUS.card },
+  compactCard: { gap: 12, padding: 12 },
   texts: { flex: 1 },
   footer: {
     minHeight: 28,

@@ -39,7 +39,7 @@ export function MatchQuestion({ game, onSelect }: { game: MatchGame; onSelect: (
           {t(`games.match.status.${status}`)}
         </AppText>
         <View style={[styles.word, isCompact && styles.compactWord]}>
-          <Headword role="heading" text={answer.headword} />
+          <Headword role="heading" text={answer.headword} style={!isCompact && styles.largeHeadword} />
           <AudioButton entry={answer} variant="tonal" />
         </View>
       </View>
@@ -60,5 +60,6 @@ const styles = StyleSheet.create({
   content: { flexGrow: 1, gap: 8, paddingHorizontal: SCREEN_MARGIN },
   prompt: { flexGrow: 1, alignItems: "center", justifyContent: "center", paddingTop: 8 },
   word: { alignItems: "center", gap: 8 },
+  largeHeadword: { fontSize: 52, lineHeight: 68 },
   compactWord: { flexDirection: "row" },
 });

@@ -93,13 +93,13 @@ function GridPanel({ result: { game, grid } }: { result: GameResult }): ReactNod
   const width = getPanelLength(Math.max(...grid.map((row) => row.length)));
   const left = (CARD_SIZE.width - width) / 2;
   return (
-    <G>
-      <Rect x={left} y={top} width={width} height={getPanelLength(grid.length)} rx={12} fill={LIGHT_PALETTE.surface} />
+    <G transform={`translate(${left} ${top})`}>
+      <Rect width={width} height={getPanelLength(grid.length)} rx={12} fill={LIGHT_PALETTE.surface} />
       <GridShapes
         grid={grid}
         colors={SQUARE_COLORS}
-        left={left + GRID_PADDING}
-        top={top + GRID_PADDING}
+        left={GRID_PADDING}
+        top={GRID_PADDING}
         squareSize={squareSize}
         gap={SQUARE_GAP}
       />
