@@ -3,6 +3,7 @@ jest.mock("@gorhom/bottom-sheet", () => ({ __esModule: true, ...require("@gorhom
 jest.mock("@react-native-async-storage/async-storage", () =>
   require("@react-native-async-storage/async-storage/jest/async-storage-mock"),
 );
+jest.mock("react-native-gesture-handler/ReanimatedSwipeable", () => require("./fake-swipeable").FakeSwipeable);
 jest.mock("react-native-keyboard-controller", () => require("react-native-keyboard-controller/jest"));
 jest.mock("react-native-worklets", () => require("react-native-worklets/lib/module/mock"));
 jest.mock("expo-audio", () => ({ ...require("./fake-audio-player"), ...require("./fake-audio-recorder") }));

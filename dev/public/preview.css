@@ -1,3 +1,14 @@
+html,
+body,
+#root {
+  height: 100%;
+  overflow: hidden;
+}
+
+#root {
+  display: flex;
+}
+
 /* A desktop window shows the app at phone size. Narrower windows, tablets included, fill the viewport. */
 @media (min-width: 900px) {
   body {
