@@ -1,6 +1,6 @@
 import type { Page } from "@playwright/test";
 import { DAILY_CONTRIBUTION_LIMIT } from "@/core/api/contribution";
-import { installDictionary } from "@/e2e/support/app-actions";
+import { getEntryRow, installDictionary } from "@/e2e/support/app-actions";
 import { expect, test } from "@/e2e/support/app-fixtures";
 import { captureScreen } from "@/e2e/support/capture-screen";
 
@@ -52,6 +52,7 @@ test("entry picker and recorder", async ({ page, context }) => {
   await pressButton(page, "Telaffuz");
   await captureScreen(page, "contribute-picker");
   await page.getByRole("searchbox").fill("de");
+  await expect(getEntryRow(page, "dewe")).toBeVisible();
   await captureScreen(page, "contribute-picker-results");
   await pressButton(page, /^dewe /);
 
@@ -102,10 +103,12 @@ test("submissions in every status, and their deletion", async ({ page, context }
   await captureScreen(page, "contribute-deletion-pending");
 });
 
-test("daily limit", async ({ page }) => {
+test("daily limit", async ({ page, context }) => {
+  await context.setOffline(true);
   for (let index = 0; index < DAILY_CONTRIBUTION_LIMIT; index++) {
     await submitWord(page, "Eksik kelime", "dewe");
   }
+  await expect(page.getByText("Günde 20 katkı")).toBeVisible();
   await captureScreen(page, "contribute-limit-banner");
 
   await pressButton(page, "Yeni kelime");

@@ -10,9 +10,10 @@ import { SectionHeader } from "@/src/lib/components/section-header";
 import { Separator } from "@/src/lib/components/separator";
 import { RADIUS, SCREEN_MARGIN, usePalette } from "@/src/lib/theme/theme";
 import { DraftList } from "./draft-list";
+import { type Draft, listDrafts } from "./form/draft-store";
 import { formatUpcomingTime } from "./format-upcoming-time";
 import { KindMenu } from "./kind-menu";
-import { findLimitExpiry, listSubmissions } from "./queue/submission-store";
+import { findLimitExpiry, listSubmissions, SUBMISSION_PAGE_SIZE } from "./queue/submission-store";
 import { SubmissionRow } from "./submissions/submission-row";
 import { SubmissionSheet } from "./submissions/submission-sheet";
 import { useStatusRefresh } from "./submissions/use-status-refresh";
@@ -21,7 +22,13 @@ import { useContributionQuery } from "./use-contribution-query";
 export function ContributeScreen(): ReactNode {
   const { t } = useTranslation();
   const palette = usePalette();
-  const submissions = useContributionQuery("submissions", listSubmissions);
+  const [pageCount, setPageCount] = useState(1);
+  const submissions = useContributionQuery(
+    "submissions",
+    (database) => listSubmissions(database, pageCount),
+    pageCount,
+  );
+  const drafts = useContributionQuery("drafts", listDrafts);
   const refreshProps = useStatusRefresh();
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const selectedSubmission = submissions?.find(({ id }) => id === selectedId);
@@ -33,12 +40,13 @@ export function ContributeScreen(): ReactNode {
         data={submissions}
         contentContainerStyle={styles.content}
         refreshControl={<RefreshControl {...refreshProps} colors={[palette.brand]} tintColor={palette.accent} />}
-        ListHeaderComponent={<ListHeader hasSubmissions={submissionCount > 0} />}
+        ListHeaderComponent={<ListHeader drafts={drafts ?? []} hasSubmissions={submissionCount > 0} />}
         ListEmptyComponent={
-          submissions === undefined ? null : (
+          submissions === undefined || drafts?.length !== 0 ? null : (
             <EmptyState icon="hand-heart" title={t("submissions.emptyTitle")} message={t("submissions.emptyMessage")} />
           )
         }
+        onEndReached={() => setPageCount(Math.floor(submissionCount / SUBMISSION_PAGE_SIZE) + 1)}
         ItemSeparatorComponent={Separator}
         renderItem={({ item, index }) => (
           <SubmissionRow
@@ -55,7 +63,7 @@ export function ContributeScreen(): ReactNode {
   );
 }
 
-function ListHeader({ hasSubmissions }: { hasSubmissions: boolean }): ReactNode {
+function ListHeader({ drafts, hasSubmissions }: { drafts: Draft[]; hasSubmissions: boolean }): ReactNode {
   const { t } = useTranslation();
   const limitExpiry = useContributionQuery("limitExpiry", (database) => findLimitExpiry(database, new Date())) ?? null;
   return (
@@ -71,7 +79,7 @@ function ListHeader({ hasSubmissions }: { hasSubmissions: boolean }): ReactNode 
         />
       )}
       <KindMenu />
-      <DraftList />
+      {drafts.length > 0 && <DraftList drafts={drafts} />}
       {hasSubmissions && <SectionHeader title={t("submissions.title")} />}
     </View>
   );

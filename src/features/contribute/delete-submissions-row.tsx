@@ -2,9 +2,10 @@ import { useMutation } from "@tanstack/react-query";
 import { type ReactNode, useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ConfirmDialog } from "@/src/lib/components/confirm-dialog";
+import { Icon } from "@/src/lib/components/icon";
 import { ListRow } from "@/src/lib/components/list-row";
 import { useRuntime } from "@/src/lib/runtime";
-import { showSnackbar } from "@/src/lib/snackbar-store";
+import { hideSnackbar, showSnackbar } from "@/src/lib/snackbar-store";
 import { getQueueContext } from "./get-queue-context";
 import { hasPendingDeletion, requestDeletion } from "./queue/deletion-requests";
 import { useContributionQuery } from "./use-contribution-query";
@@ -26,12 +27,15 @@ export function DeleteSubmissionsRow(): ReactNode {
 
   function confirmDeletion(): void {
     setIsConfirming(false);
+    // The Undo of a removed submission would queue it again after the deletion.
+    hideSnackbar();
     deletion.mutate();
   }
 
   return (
     <>
       <ListRow
+        leading={<Icon name="trash-can-outline" color="error" />}
         title={t("submissions.deletion.title")}
         titleColor="error"
         subtitle={isPending ? t("submissions.deletion.pending") : undefined}

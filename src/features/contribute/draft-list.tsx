@@ -3,17 +3,12 @@ import { useTranslation } from "react-i18next";
 import { RowGroup } from "@/src/lib/components/card";
 import { ListRow } from "@/src/lib/components/list-row";
 import { SectionHeader } from "@/src/lib/components/section-header";
-import { getDraftKey, listDrafts } from "./form/draft-store";
+import { type Draft, getDraftKey } from "./form/draft-store";
 import { openContributionForm } from "./open-contribution-form";
 import { describeTitle } from "./submissions/describe-submission";
-import { useContributionQuery } from "./use-contribution-query";
 
-export function DraftList(): ReactNode {
+export function DraftList({ drafts }: { drafts: Draft[] }): ReactNode {
   const { t } = useTranslation();
-  const drafts = useContributionQuery("drafts", listDrafts) ?? [];
-  if (drafts.length === 0) {
-    return null;
-  }
   return (
     <>
       <SectionHeader title={t("contribute.draft.section")} />

@@ -1,4 +1,4 @@
-import { type QueryClient, useQuery } from "@tanstack/react-query";
+import { keepPreviousData, type QueryClient, useQuery } from "@tanstack/react-query";
 import type { UserDatabase } from "@/src/lib/data/user-database";
 import { useRuntime } from "@/src/lib/runtime";
 
@@ -10,9 +10,14 @@ type QueryName = "submissions" | "drafts" | "limitExpiry" | "hasPendingRequests"
 export function useContributionQuery<Result>(
   name: QueryName,
   read: (database: UserDatabase) => Promise<Result>,
+  pageCount?: number,
 ): Result | undefined {
   const { userDatabase } = useRuntime();
-  return useQuery({ queryKey: [ROOT_KEY, name], queryFn: () => read(userDatabase) }).data;
+  return useQuery({
+    queryKey: [ROOT_KEY, name, pageCount],
+    queryFn: () => read(userDatabase),
+    placeholderData: keepPreviousData,
+  }).data;
 }
 
 /** Runs the query with `name` again, or all of them. */

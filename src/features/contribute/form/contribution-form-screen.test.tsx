@@ -88,6 +88,15 @@ test("sends a correction for an entry that the user searches for", async () => {
   expect(server.uploads).toMatchObject([{ kind: "correction", entryId: "17", turkish: "köy, mezra" }]);
 });
 
+test("offers the Turkish direction when a Turkish word is typed into the entry search", async () => {
+  await renderApp(device, "/contribution/correction");
+  await typeQuery("köy");
+
+  await pressControl(/1 result/);
+
+  expect(await screen.findByRole("button", { name: "dewe" })).toBeOnTheScreen();
+});
+
 test("asks for an entry when a link names an unknown one", async () => {
   await renderApp(device, "/contribution/pronunciation?entryId=unknown");
 

@@ -54,6 +54,12 @@ export function ContributionForm({ entry, ...options }: FormOptions & { entry: E
       onDelete={() => form.setValue("recording", null)}
     />
   );
+  // It opens the form for a new word, which can be sent without scrolling to its end.
+  const notice = (
+    <AppText variant="secondary" color="textMuted">
+      {t(`contribute.notice.${kind}`)}
+    </AppText>
+  );
 
   return (
     <ScrollScreen header={header} footer={footer}>
@@ -72,16 +78,16 @@ export function ContributionForm({ entry, ...options }: FormOptions & { entry: E
           onSelect={(language) => form.setValue("headwordLanguage", language)}
         />
       )}
+      {kind === "new_word" && notice}
       <TextFields values={values} inputs={inputs} />
-      {kind === "new_word" && (
+      {kind === "new_word" ? (
         <>
           <SectionHeader title={t("contribute.optionalRecording")} />
           <Card>{recorderPanel}</Card>
         </>
+      ) : (
+        notice
       )}
-      <AppText variant="secondary" color="textMuted">
-        {t(`contribute.notice.${kind}`)}
-      </AppText>
     </ScrollScreen>
   );
 }

@@ -2,11 +2,11 @@ import { router } from "expo-router";
 import compact from "lodash/compact";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { FlatList, Keyboard, View } from "react-native";
-import type { SearchDirection, SearchResult } from "@/core/search/search-types";
+import { FlatList, Keyboard, StyleSheet, View } from "react-native";
+import type { SearchDirection } from "@/core/search/search-types";
 import { formatGrammar } from "@/src/features/entry/format-grammar";
 import { SearchDock } from "@/src/features/search/search-dock";
-import { OPPOSITE_DIRECTIONS, useSearch } from "@/src/features/search/use-search";
+import { OPPOSITE_DIRECTIONS, type SearchOutcome, useSearch } from "@/src/features/search/use-search";
 import { Button } from "@/src/lib/components/button";
 import { Chip } from "@/src/lib/components/chip";
 import { EmptyState } from "@/src/lib/components/empty-state";
@@ -15,7 +15,7 @@ import { ListRow } from "@/src/lib/components/list-row";
 import { Screen } from "@/src/lib/components/screen";
 import { SectionHeader } from "@/src/lib/components/section-header";
 import { Separator } from "@/src/lib/components/separator";
-import { usePalette } from "@/src/lib/theme/theme";
+import { SCREEN_MARGIN, usePalette } from "@/src/lib/theme/theme";
 
 interface EntryPickerProps {
   kind: "correction" | "pronunciation";
@@ -27,13 +27,18 @@ export function EntryPicker({ kind }: EntryPickerProps): ReactNode {
   const [text, setText] = useState("");
   const [direction, setDirection] = useState<SearchDirection>("zza_tr");
   const outcome = useSearch(text, direction);
+
+  function switchDirection(): void {
+    setDirection(OPPOSITE_DIRECTIONS[direction]);
+  }
+
   const searchDock = (
     <SearchDock
       text={text}
       direction={direction}
       onChangeText={setText}
       onSubmit={() => Keyboard.dismiss()}
-      onSwitchDirection={() => setDirection(OPPOSITE_DIRECTIONS[direction])}
+      onSwitchDirection={switchDirection}
     />
   );
   return (
@@ -45,18 +50,29 @@ export function EntryPicker({ kind }: EntryPickerProps): ReactNode {
           message={t("contribute.picker.message")}
         />
       ) : (
-        <PickerResults key={outcome.query} kind={kind} results={outcome.results} />
+        <PickerResults key={outcome.query} kind={kind} outcome={outcome} onSwitchDirection={switchDirection} />
       )}
     </Screen>
   );
 }
 
-function PickerResults({ kind, results }: EntryPickerProps & { results: SearchResult[] }): ReactNode {
+interface PickerResultsProps extends EntryPickerProps {
+  outcome: SearchOutcome;
+  onSwitchDirection: () => void;
+}
+
+function PickerResults({ kind, outcome, onSwitchDirection }: PickerResultsProps): ReactNode {
   const { t } = useTranslation();
   const palette = usePalette();
+  const { results, direction, oppositeResultCount } = outcome;
+  const switchLabel = t(`search.switchTo.${OPPOSITE_DIRECTIONS[direction]}`, { count: oppositeResultCount });
+  const switchButton = oppositeResultCount > 0 && (
+    <Button variant="tonal" icon="swap-horizontal" label={switchLabel} onPress={onSwitchDirection} />
+  );
   if (results.length === 0) {
     return (
       <EmptyState icon="magnify" title={t("search.noMatch")} message={t("contribute.picker.noMatch")}>
+        {switchButton}
         <Button
           variant="tonal"
           label={t("contribute.formTitle.new_word")}
@@ -69,7 +85,12 @@ function PickerResults({ kind, results }: EntryPickerProps & { results: SearchRe
     <FlatList
       data={results}
       keyboardShouldPersistTaps="handled"
-      ListHeaderComponent={<SectionHeader isInList title={t(`contribute.picker.title.${kind}`)} />}
+      ListHeaderComponent={
+        <View style={styles.listHeader}>
+          {switchButton}
+          <SectionHeader title={t(`contribute.picker.title.${kind}`)} />
+        </View>
+      }
       ItemSeparatorComponent={Separator}
       renderItem={({ item }) => (
         <View style={{ backgroundColor: palette.surface }}>
@@ -89,3 +110,7 @@ function PickerResults({ kind, results }: EntryPickerProps & { results: SearchRe
     />
   );
 }
+
+const styles = StyleSheet.create({
+  listHeader: { gap: 8, paddingHorizontal: SCREEN_MARGIN, paddingBottom: 12 },
+});

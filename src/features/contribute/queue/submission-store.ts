@@ -3,6 +3,8 @@ import { getLimitExpiry, getLimitWindowStart } from "@/core/api/daily-limit";
 import type { SqlExecutor } from "@/src/lib/data/user-database";
 import type { DeliveryState, Submission } from "./submission";
 
+export const SUBMISSION_PAGE_SIZE = 50;
+
 const COLUMNS = "id, fieldsJson, recordingPath, createdAt, status, attemptCount, nextAttemptAt, failureCode";
 
 type SubmissionRow = Omit<Submission, "fields"> & { fieldsJson: string };
@@ -23,11 +25,11 @@ export async function insertSubmission(database: SqlExecutor, submission: Submis
   await database.runAsync(`INSERT OR IGNORE INTO submission (${COLUMNS}) VALUES (?, ?, ?, ?, ?, ?, ?, ?)`, values);
 }
 
-/** Returns the newest first. */
-export async function listSubmissions(database: SqlExecutor): Promise<Submission[]> {
+/** Returns the newest `pageCount` pages. The list is read again after every upload, so it is never read whole. */
+export async function listSubmissions(database: SqlExecutor, pageCount = 1): Promise<Submission[]> {
   const rows = await database.getAllAsync<SubmissionRow>(
-    `SELECT ${COLUMNS} FROM submission ORDER BY createdAt DESC, rowid DESC`,
-    [],
+    `SELECT ${COLUMNS} FROM submission ORDER BY createdAt DESC, rowid DESC LIMIT ?`,
+    [pageCount * SUBMISSION_PAGE_SIZE],
   );
   return rows.map(parseRow);
 }

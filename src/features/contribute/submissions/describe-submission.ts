@@ -3,6 +3,7 @@ import compact from "lodash/compact";
 import truncate from "lodash/truncate";
 import { type ContributionFields, DAILY_CONTRIBUTION_LIMIT, MAX_FIELD_LENGTHS } from "@/core/api/contribution";
 import { toLocalDate } from "@/core/dates/local-date";
+import { TEXT_FIELD_NAMES, type TextFieldName } from "@/src/features/contribute/form/form-values";
 import { formatUpcomingTime } from "@/src/features/contribute/format-upcoming-time";
 import type { FailureCode, Submission, SubmissionStatus } from "@/src/features/contribute/queue/submission";
 import type { IconName } from "@/src/lib/components/icon";
@@ -11,7 +12,7 @@ import type { Tone } from "@/src/lib/theme/theme";
 import type { TextVariant } from "@/src/lib/theme/typography";
 
 type DisplayStatus = SubmissionStatus | "read";
-type TitleFields = Pick<ContributionFields, "kind" | "headword" | "headwordLanguage" | "subject" | "message">;
+type TitleFields = Pick<ContributionFields, TextFieldName | "headwordLanguage">;
 
 interface StatusAppearance {
   icon: IconName;
@@ -49,13 +50,13 @@ const FAILURE_TEXT_KEYS = {
   device_deleted: "deviceDeleted",
 } as const satisfies Record<FailureCode, string>;
 
-/** Returns the first filled-in text of a submission or draft, and the type that it is set in. */
+/** Returns the first filled-in text of a submission or draft, and its text variant. */
 export function describeTitle(fields: TitleFields, t: TFunction): { title: string; titleVariant: TextVariant } {
-  const { kind, headword, headwordLanguage, subject, message } = fields;
-  const text = [headword, subject, message].find((value) => value?.trim()) ?? t(`contribute.kind.${kind}`);
+  const texts = TEXT_FIELD_NAMES.map((name) => fields[name]);
+  const text = texts.find((value) => value?.trim()) ?? t("contribute.draft.recordingOnly");
   return {
     title: truncate(text.trim().replace(/\s+/g, " "), { length: MAX_FIELD_LENGTHS.headword, omission: "…" }),
-    titleVariant: text === headword && headwordLanguage === "zza" ? "listHeadword" : "bodyStrong",
+    titleVariant: text === fields.headword && fields.headwordLanguage === "zza" ? "listHeadword" : "bodyStrong",
   };
 }
 

@@ -11,6 +11,7 @@ export const CREATE_CONTRIBUTION_TABLES = `
     statusCheckedAt TEXT
   );
   CREATE INDEX submissionByStatus ON submission (status, createdAt);
+  CREATE INDEX submissionByTime ON submission (createdAt);
 
   CREATE TABLE contributionDraft (
     key TEXT PRIMARY KEY,
