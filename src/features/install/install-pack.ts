@@ -3,7 +3,7 @@ import { PACK_SCHEMA_VERSION } from "@/core/pack/pack-info";
 import { deleteFiles } from "@/src/lib/data/delete-files";
 import { getPackPath, openPackFile, PACK_DIRECTORY } from "@/src/lib/data/pack-files";
 import { replaceActivePack } from "@/src/lib/data/pack-store";
-import { logEvent } from "@/src/lib/log";
+import { logError, logEvent } from "@/src/lib/log";
 import type { Runtime } from "@/src/lib/runtime";
 import type { FileService } from "@/src/lib/services/file-service";
 import type { Services } from "@/src/lib/services/services";
