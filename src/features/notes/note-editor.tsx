@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Button } from "@/src/lib/components/button";
+import { SectionHeader } from "@/src/lib/components/section-header";
 import { TextField } from "@/src/lib/components/text-field";
 import type { NoteTarget } from "./note-queries";
 import { useAutosavedNote } from "./use-autosaved-note";
@@ -13,7 +14,11 @@ export function NoteEditor({ target, autoFocus }: { target: NoteTarget; autoFocu
   const { t } = useTranslation();
   const { text, status, changeText, saveNow } = useAutosavedNote(target);
   if (text === undefined) {
-    return <View style={styles.spacer} />;
+    return (
+      <View style={styles.loading}>
+        <SectionHeader title={t("notes.label")} />
+      </View>
+    );
   }
 
   const isEmpty = text === "";
@@ -48,6 +53,6 @@ export function NoteEditor({ target, autoFocus }: { target: NoteTarget; autoFocu
 
 const styles = StyleSheet.create({
   // The height of an empty editor, so that the content below does not move when the note has loaded.
-  spacer: { height: 86 },
+  loading: { minHeight: 86 },
   editor: { gap: 8 },
 });
