@@ -1,6 +1,7 @@
+import clamp from "lodash/clamp";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import Animated, { FadeIn } from "react-native-reanimated";
 import { type GameResult, isWinningScore } from "@/core/games/game-result";
 import { EntryRow } from "@/src/features/entry/entry-row";
@@ -17,6 +18,12 @@ import { ResultMetrics } from "./result-metrics";
 import { ShareResultButton } from "./share-result-button";
 import type { FinishedGame } from "./use-game-result";
 
+const MIN_CARD_WIDTH = 216;
+const MAX_CARD_WIDTH = 400;
+const CARD_ASPECT_RATIO = CARD_SIZE.width / CARD_SIZE.height;
+// The status bar, header, one word, the metrics and the footer. A short screen shrinks the card to keep them in view.
+const OTHER_CONTENT_HEIGHT = 324;
+
 interface ResultScreenProps extends FinishedGame {
   /** True when the player returns to a result that they have already seen. */
   isRevisit?: boolean;
@@ -26,7 +33,9 @@ interface ResultScreenProps extends FinishedGame {
 
 export function ResultScreen({ result, isRevisit, onPlayAgain, onRetrySave }: ResultScreenProps): ReactNode {
   const { t } = useTranslation();
-  const [cardWidth, setCardWidth] = useState(CARD_SIZE.width);
+  const availableHeight = useWindowDimensions().height - OTHER_CONTENT_HEIGHT;
+  const maxCardWidth = clamp(availableHeight * CARD_ASPECT_RATIO, MIN_CARD_WIDTH, MAX_CARD_WIDTH);
+  const [cardWidth, setCardWidth] = useState(maxCardWidth);
   const canPlayAgain = onPlayAgain !== undefined;
 
   const footer = (
@@ -58,7 +67,7 @@ export function ResultScreen({ result, isRevisit, onPlayAgain, onRetrySave }: Re
       )}
       <Animated.View
         entering={FadeIn}
-        style={styles.card}
+        style={[styles.card, { maxWidth: maxCardWidth }]}
         onLayout={(event) => setCardWidth(event.nativeEvent.layout.width)}
       >
         <ResultCard result={result} width={cardWidth} />
@@ -90,8 +99,7 @@ function ResultWords({ result: { game, entries } }: { result: GameResult }): Rea
 const styles = StyleSheet.create({
   card: {
     width: "100%",
-    maxWidth: 400,
-    aspectRatio: CARD_SIZE.width / CARD_SIZE.height,
+    aspectRatio: CARD_ASPECT_RATIO,
     alignSelf: "center",
     borderRadius: RADIUS.brand,
     overflow: "hidden",
