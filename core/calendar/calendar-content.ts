@@ -3,7 +3,7 @@ import { createOptionalTextSchema, createRequiredTextSchema } from "@/core/api/t
 import { contentIdSchema } from "@/core/content-id";
 import { dateRuleSchema } from "./date-rule";
 
-export const MAX_CALENDAR_LENGTHS = { calendarName: 30, specialDayName: 60, description: 1000 };
+const MAX_CALENDAR_LENGTHS = { calendarName: 30, specialDayName: 60, description: 1000 };
 
 const calendarNameSchema = createRequiredTextSchema(MAX_CALENDAR_LENGTHS.calendarName);
 

@@ -3,7 +3,7 @@ import { z } from "zod";
 import { createRequiredTextSchema, createTextSchema } from "@/core/api/text-schemas";
 import { contentIdSchema } from "@/core/content-id";
 
-export const MAX_GUIDE_LENGTHS = { title: 80, body: 20_000 };
+const MAX_GUIDE_LENGTHS = { title: 80, body: 20_000 };
 
 export const guideSectionSchema = z.object({
   id: contentIdSchema,

@@ -5,7 +5,7 @@ import { Icon } from "@/src/lib/components/icon";
 import { Touchable } from "@/src/lib/components/touchable";
 import { TOUCH_TARGET_SIZE } from "@/src/lib/theme/theme";
 
-export type Step = -1 | 1;
+type Step = -1 | 1;
 
 export interface StepControls {
   canStep: (step: Step) => boolean;

@@ -7,7 +7,7 @@ const TURKISH_FONT_SIZE = 14;
 const NARROW_CHARACTER = /[fiıîjlrt .,'’()-]/;
 const WIDE_CHARACTER = /[mw\p{Lu}]/u;
 
-export interface ColumnWidths {
+interface ColumnWidths {
   /** The width of the longest word. */
   minWidth: number;
   /** The width at which no text wraps. */
