@@ -1,4 +1,5 @@
 import { screen, waitFor } from "@testing-library/react-native";
+import { findResultCardLabel } from "@/dev/testing/game-actions";
 import { pressControl, renderApp, restartApp } from "@/dev/testing/render-app";
 import { createTestDevice } from "@/dev/testing/test-device";
 import { createEntry } from "@/dev/testing/test-pack";
@@ -7,6 +8,7 @@ import {
   createFavorite,
   createNote,
   createPickedFile,
+  createPuzzleResult,
   seedUserDatabase,
 } from "@/dev/testing/test-personal-data";
 import { readLogLines } from "@/src/lib/log";
@@ -100,6 +102,16 @@ test("shows restored favorites in a list that was already open", async () => {
   await pressControl("Back");
 
   expect(await screen.findByText("ilkbahar")).toBeOnTheScreen();
+});
+
+test("allows no second play of today's puzzle after its result is restored", async () => {
+  await renderApp(device, "/backup");
+
+  await restoreText(createBackupText({ gameResults: [createPuzzleResult("restored", 6)] }));
+  await restartApp(device, "/games/daily");
+
+  expect(await findResultCardLabel()).toContain("1 / 6");
+  expect(screen.queryByRole("button", { name: "Try" })).not.toBeOnTheScreen();
 });
 
 test("says when a backup has nothing to add", async () => {
