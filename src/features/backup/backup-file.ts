@@ -1,7 +1,8 @@
 import { z } from "zod";
 import { CodedError } from "@/core/coded-error";
 import { SEARCH_DIRECTIONS } from "@/core/search/search-types";
-import { LANGUAGE_SETTINGS, type Settings, THEME_SETTINGS } from "@/src/lib/data/settings";
+import { LANGUAGE_SETTINGS, THEME_SETTINGS } from "@/src/lib/data/setting-options";
+import type { Settings } from "@/src/lib/data/settings";
 import type { PickedFile } from "@/src/lib/services/sharing-service";
 import { type PersonalData, personalDataSchema } from "./personal-data";
 

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ReminderRows } from "@/src/features/daily-word/reminder-rows";
 import { RowGroup } from "@/src/lib/components/card";
-import { LANGUAGE_SETTINGS, THEME_SETTINGS } from "@/src/lib/data/settings";
+import { LANGUAGE_SETTINGS, THEME_SETTINGS } from "@/src/lib/data/setting-options";
 import { useSetting } from "@/src/lib/hooks/use-setting";
 import { ChoiceRow } from "./choice-row";
 
