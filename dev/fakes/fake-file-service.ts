@@ -1,9 +1,10 @@
 import sumBy from "lodash/sumBy";
+import { computeSha256 } from "@/src/lib/compute-sha256";
 import { type FileService, HttpStatusError, type StoredFile } from "@/src/lib/services/file-service";
 import type { Services } from "@/src/lib/services/services";
 
 /** File contents by path. A `Map` satisfies it in tests; the preview uses IndexedDB. */
-export interface BlobStorage {
+interface BlobStorage {
   get(path: string): Blob | undefined | Promise<Blob | undefined>;
   set(path: string, blob: Blob): unknown;
   delete(path: string): unknown;
@@ -11,7 +12,7 @@ export interface BlobStorage {
   keys(): Iterable<string> | Promise<Iterable<string>>;
 }
 
-export interface FakeFileOptions {
+interface FakeFileOptions {
   storage: BlobStorage;
   createUri: (blob: Blob, path: string) => string;
   readUri: (uri: string) => Promise<Blob>;
@@ -51,6 +52,7 @@ export function createFakeFileService(options: FakeFileOptions): FileService {
       const slice = range === undefined ? blob : blob.slice(range.offset, range.offset + range.length);
       return new Uint8Array(await slice.arrayBuffer());
     },
+    computeSha256: async (path) => computeSha256(new Uint8Array(await (await getBlob(path)).arrayBuffer())),
     async writeBytes(path, bytes) {
       await storage.set(path, new Blob([bytes]));
     },

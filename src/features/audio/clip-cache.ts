@@ -1,5 +1,4 @@
 import { getClipPath } from "@/core/api/manifest";
-import { computeSha256 } from "@/src/features/install/download/compute-sha256";
 import { downloadServerFile } from "@/src/features/install/download/download-server-file";
 import { logError } from "@/src/lib/log";
 import type { FileService } from "@/src/lib/services/file-service";
@@ -38,7 +37,7 @@ export async function trimClipCache(files: FileService): Promise<void> {
 
 /** An `audioId` is a prefix of the SHA-256 of its clip. */
 async function containsClip(files: FileService, path: string, audioId: string): Promise<boolean> {
-  return (await files.getFileSize(path)) > 0 && (await computeSha256(await files.readBytes(path))).startsWith(audioId);
+  return (await files.getFileSize(path)) > 0 && (await files.computeSha256(path)).startsWith(audioId);
 }
 
 async function copyFromAudioPack(files: FileService, audioId: string, path: string): Promise<void> {

@@ -10,7 +10,7 @@ import { useIsOnline } from "@/src/lib/network";
 import { useRuntime } from "@/src/lib/runtime";
 import { MAX_CONTENT_WIDTH, usePalette } from "@/src/lib/theme/theme";
 import { DownloadControls, RetryControls } from "./download/download-controls";
-import type { FailureCause } from "./download/download-error";
+import type { FailureCause } from "./download/failure-cause";
 import { getRemotePack } from "./download/remote-files";
 import { FirstRunHero } from "./first-run-hero";
 import { hasInstalledBefore } from "./install-pack";

@@ -7,7 +7,6 @@ import { logError, logEvent } from "@/src/lib/log";
 import type { Runtime } from "@/src/lib/runtime";
 import type { FileService } from "@/src/lib/services/file-service";
 import type { Services } from "@/src/lib/services/services";
-import { computeSha256 } from "./download/compute-sha256";
 import { downloadAndVerify } from "./download/download-and-verify";
 import { DownloadError } from "./download/download-error";
 import type { InstallOptions } from "./download/download-store";
@@ -36,7 +35,7 @@ export async function hasInstalledBefore(files: FileService): Promise<boolean> {
 }
 
 async function verifyPack(services: Services, path: string, manifest: Manifest): Promise<void> {
-  const sha256 = await computeSha256(await services.files.readBytes(path));
+  const sha256 = await services.files.computeSha256(path);
   if (sha256 !== manifest.sha256) {
     throw new Error(`Pack checksum mismatch: expected=${manifest.sha256}, actual=${sha256}`);
   }

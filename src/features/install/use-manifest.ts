@@ -4,7 +4,7 @@ import type { Manifest } from "@/core/api/manifest";
 import { usePackInfo } from "@/src/lib/hooks/use-pack";
 import { logError } from "@/src/lib/log";
 import { type Runtime, useRuntime } from "@/src/lib/runtime";
-import { type FailureCause, getFailureCause } from "./download/download-error";
+import { type FailureCause, getFailureCause } from "./download/failure-cause";
 import { STORAGE_QUERY_KEY } from "./get-storage-bytes";
 import { isNewerRelease, readLastCheck, refreshManifest } from "./latest-manifest";
 

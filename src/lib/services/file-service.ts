@@ -33,6 +33,8 @@ export interface FileService {
   /** Returns 0 when `path` does not exist. */
   getFileSize(path: string): Promise<number>;
   readBytes(path: string, range?: ByteRange): Promise<Uint8Array<ArrayBuffer>>;
+  /** Returns lower-case hexadecimal. It reads the whole file into memory. */
+  computeSha256(path: string): Promise<string>;
   writeBytes(path: string, bytes: Uint8Array<ArrayBuffer>): Promise<void>;
   /** Creates the file when `path` does not exist. */
   appendBytes(path: string, bytes: Uint8Array<ArrayBuffer>): Promise<void>;

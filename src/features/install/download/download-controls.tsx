@@ -6,7 +6,7 @@ import { STORAGE_QUERY_KEY } from "@/src/features/install/get-storage-bytes";
 import { Button } from "@/src/lib/components/button";
 import { formatBytes } from "@/src/lib/i18n/format";
 import { useRuntime } from "@/src/lib/runtime";
-import type { FailureCause } from "./download-error";
+import type { FailureCause } from "./failure-cause";
 import { DownloadProgressView } from "./download-progress-view";
 import type { Download } from "./download-store";
 import { FailureBanner } from "./failure-banner";

@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from "zustand/vanilla";
 import { logError } from "@/src/lib/log";
 import type { Runtime } from "@/src/lib/runtime";
 import { invalidateStorageQueries } from "@/src/features/install/get-storage-bytes";
-import { type FailureCause, getFailureCause } from "./download-error";
+import { type FailureCause, getFailureCause } from "./failure-cause";
 
 export type DownloadProgress =
   | { status: "connecting" }

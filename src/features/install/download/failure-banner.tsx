@@ -4,7 +4,7 @@ import { AccessibilityInfo } from "react-native";
 import { Banner } from "@/src/lib/components/banner";
 import type { Action } from "@/src/lib/components/button";
 import type { IconName } from "@/src/lib/components/icon";
-import type { FailureCause } from "./download-error";
+import type { FailureCause } from "./failure-cause";
 
 const FAILURE_ICONS: Record<FailureCause, IconName> = {
   offline: "wifi-off",

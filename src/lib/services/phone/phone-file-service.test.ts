@@ -1,3 +1,4 @@
+import { hash } from "node:crypto";
 import { File, Paths } from "expo-file-system";
 import { HttpStatusError } from "@/src/lib/services/file-service";
 import { phoneFileService as files } from "./phone-file-service";
@@ -45,6 +46,12 @@ test("reads a byte range", async () => {
   await files.writeBytes("audio/pack.zip", Uint8Array.of(1, 2, 3, 4));
 
   expect(await files.readBytes("audio/pack.zip", { offset: 1, length: 2 })).toEqual(Uint8Array.of(2, 3));
+});
+
+test("computes the SHA-256 of a file", async () => {
+  await files.writeBytes("packs/1.db", new TextEncoder().encode("abc"));
+
+  expect(await files.computeSha256("packs/1.db")).toBe(hash("sha256", "abc"));
 });
 
 test("moves a file over an existing one", async () => {

@@ -1,5 +1,6 @@
 import { Directory, File, FileMode, Paths } from "expo-file-system";
 import sortBy from "lodash/sortBy";
+import { computeSha256 } from "@/src/lib/compute-sha256";
 import { type ByteRange, type FileDownloadOptions, type FileService, HttpStatusError } from "../file-service";
 
 // expo-file-system reports an HTTP status only in its error message, with a colon on Android and without one on iOS.
@@ -19,6 +20,7 @@ export const phoneFileService: FileService = {
     return file.exists ? file.size : 0;
   },
   readBytes: async (path, range) => (range === undefined ? getFile(path).bytes() : readRange(getFile(path), range)),
+  computeSha256: async (path) => computeSha256(await getFile(path).bytes()),
   writeBytes: async (path, bytes) => prepareDestination(path).write(bytes),
   appendBytes: async (path, bytes) => appendBytes(prepareDestination(path), bytes),
   downloadFile,
