@@ -5,7 +5,7 @@ import { type Example, GENDERS, WORD_TYPES } from "./entry";
 /** Separates the items of a list within one cell of a lexicon file, so no item may contain it. */
 export const LIST_SEPARATOR = "|";
 
-export const MAX_LENGTHS = { headword: 120, sense: 500, tag: 60, example: 1000, source: 300 };
+const MAX_LENGTHS = { headword: 120, sense: 500, tag: 60, example: 1000, source: 300 };
 
 /** The `message` of every issue that `entryFieldsSchema` reports for text. Callers translate it. */
 export type FieldErrorCode = "required" | "too_long" | "no_letters" | "garbled_text" | "list_separator";

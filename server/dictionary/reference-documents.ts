@@ -3,7 +3,7 @@ import type { Database } from "@/server/database/database";
 import type { DocumentContents, DocumentKind } from "./dictionary-types";
 import { createDocument, findDocument, listDocuments } from "./document-store";
 
-export const CALENDAR_NAMES_KEY = { kind: "calendar_names", id: "names" } as const;
+const CALENDAR_NAMES_KEY = { kind: "calendar_names", id: "names" } as const;
 
 /** Copies the guide and the calendar from `content/` into the database. Existing documents stay as they are. */
 export async function loadGuideAndCalendar(database: Database, editorName: string): Promise<void> {

@@ -10,7 +10,7 @@ import { MAX_TABLE_BYTES } from "./table";
 // Excludes notes (.txt), and the hidden and lock files that macOS and Excel put beside a table.
 const TABLE_NAME = /^[^.~].*\.(csv|tsv|xlsx)$/i;
 
-export interface LexiconArchive {
+interface LexiconArchive {
   tableName: string;
   tableBytes: Buffer;
   /** Resolves `audioPath` relative to the table. */

@@ -9,7 +9,7 @@ import type { ParsedRows } from "./parse-tables";
 import { createRowError, type RowError } from "./row-error";
 import type { SourceRow } from "./table-layout";
 
-export interface MergedEntry {
+interface MergedEntry {
   entry: LexiconEntry;
   rows: RowGroup;
 }

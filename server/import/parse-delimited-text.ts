@@ -3,7 +3,7 @@ import orderBy from "lodash/orderBy";
 import sumBy from "lodash/sumBy";
 import { findFieldByHeader } from "./lexicon-fields";
 import { LexiconFileError } from "./lexicon-file-error";
-import { HEADER_SEARCH_ROW_COUNT, type TableRow } from "./table";
+import { checkRowCount, hasText, HEADER_SEARCH_ROW_COUNT, type TableRow } from "./table";
 
 // In order of preference: commas and semicolons also occur inside senses, and `|` inside lists.
 const DELIMITERS = ["\t", ";", ",", "|"];
@@ -19,7 +19,10 @@ export function parseDelimitedText(fileName: string, text: string): TableRow[] {
     if (cells.some(containsFollowingRows)) {
       throw new LexiconFileError("unclosed_quote", fileName, { line });
     }
-    rows.push({ line, cells });
+    if (hasText(cells)) {
+      rows.push({ line, cells });
+      checkRowCount(fileName, rows.length);
+    }
     line += 1 + sumBy(cells, countLineBreaks);
     return null;
   }

@@ -1,6 +1,6 @@
 import { mergeFile } from "@/dev/testing/test-lexicon-file";
 import { writeWorkbook } from "./export/write-workbook";
-import { MAX_TABLE_BYTES } from "./table";
+import { MAX_TABLE_BYTES, MAX_TABLE_ROWS } from "./table";
 
 const CLEAN_CSV = 'headword,turkish\nsere,"baş, kafa"\nçim,göz\n';
 const CLEAN_ROWS = [
@@ -89,6 +89,10 @@ test.each([
   ["words.xlsx", "invalid_workbook"],
 ])("refuses text named %s", async (fileName, code) => {
   await expect(mergeFile(CLEAN_CSV, { fileName })).rejects.toMatchObject({ code });
+});
+
+test("refuses a table over the row limit", async () => {
+  await expect(mergeFile("a\n".repeat(MAX_TABLE_ROWS + 1))).rejects.toMatchObject({ code: "too_many_rows" });
 });
 
 test("refuses a table over the size limit", async () => {

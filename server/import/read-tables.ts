@@ -1,9 +1,10 @@
 import path from "node:path";
+import sumBy from "lodash/sumBy";
+import toString from "lodash/toString";
 import readWorkbook from "read-excel-file/node";
-import { cleanText } from "@/core/lexicon/entry-fields";
 import { LexiconFileError } from "./lexicon-file-error";
 import { parseDelimitedText } from "./parse-delimited-text";
-import { MAX_TABLE_BYTES, MAX_TABLE_ROWS, type Table, type TableRow, type TextEncoding } from "./table";
+import { checkRowCount, hasText, MAX_TABLE_BYTES, type Table, type TextEncoding } from "./table";
 
 export const TABLE_EXTENSIONS = [".csv", ".tsv", ".txt", ".xlsx"];
 
@@ -21,20 +22,15 @@ export async function readTables(fileName: string, bytes: Buffer, encoding: Text
     throw new LexiconFileError("file_too_large", fileName, { value: `${bytes.length} bytes` });
   }
 
-  const rawTables =
+  const tables =
     extension === ".xlsx"
       ? await readSheets(fileName, bytes)
       : [{ name: fileName, rows: parseDelimitedText(fileName, decodeText(fileName, bytes, encoding)) }];
-  const tables = rawTables.map(({ name, rows }) => ({ name, rows: rows.filter(hasText) }));
-  const rowCount = tables.flatMap((table) => table.rows).length;
-  if (rowCount > MAX_TABLE_ROWS) {
-    throw new LexiconFileError("too_many_rows", fileName, { value: `${rowCount} rows` });
-  }
+  checkRowCount(
+    fileName,
+    sumBy(tables, (table) => table.rows.length),
+  );
   return tables.filter((table) => table.rows.length > 0);
-}
-
-function hasText(row: TableRow): boolean {
-  return row.cells.some((cell) => cleanText(cell) !== "");
 }
 
 function decodeText(fileName: string, bytes: Buffer, encoding: TextEncoding): string {
@@ -51,10 +47,12 @@ async function readSheets(fileName: string, bytes: Buffer): Promise<Table[]> {
   });
   return sheets.map(({ sheet, data }) => ({
     name: sheets.length === 1 ? fileName : `${fileName} [${sheet}]`,
-    rows: data.map((values, index) => ({ line: index + 1, cells: values.map(formatCell) })),
+    rows: data
+      .map((values, index) => ({ line: index + 1, cells: values.map(formatCell) }))
+      .filter((row) => hasText(row.cells)),
   }));
 }
 
 function formatCell(value: unknown): string {
-  return value instanceof Date ? value.toISOString().slice(0, "YYYY-MM-DD".length) : String(value ?? "");
+  return value instanceof Date ? value.toISOString().slice(0, "YYYY-MM-DD".length) : toString(value);
 }

@@ -1,3 +1,5 @@
+import { LexiconFileError } from "./lexicon-file-error";
+
 export const MAX_TABLE_BYTES = 50_000_000;
 export const MAX_TABLE_ROWS = 250_000;
 
@@ -18,4 +20,14 @@ export interface Table {
   /** The file name, followed by the sheet name when a workbook has several sheets. */
   name: string;
   rows: TableRow[];
+}
+
+export function hasText(cells: string[]): boolean {
+  return cells.some((cell) => /[^\s\p{C}]/u.test(cell));
+}
+
+export function checkRowCount(fileName: string, rowCount: number): void {
+  if (rowCount > MAX_TABLE_ROWS) {
+    throw new LexiconFileError("too_many_rows", fileName, { value: `more than ${MAX_TABLE_ROWS} rows` });
+  }
 }

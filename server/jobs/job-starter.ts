@@ -8,7 +8,7 @@ import { JobError, runJobProcess } from "./run-job-process";
 const HEARTBEAT_INTERVAL_MS = 250;
 
 /** Starts a job in the background. Resolves to false when a job with the same `key` is running on any server. */
-export type JobStarter = (key: string, request: JobRequest) => Promise<boolean>;
+type JobStarter = (key: string, request: JobRequest) => Promise<boolean>;
 
 /** The jobs record their state in PostgreSQL, and are interrupted when `server` closes. */
 export function createJobStarter(
@@ -37,7 +37,11 @@ export function createJobStarter(
       state = { status: "succeeded" };
     } catch (error) {
       const failure = error instanceof JobError ? error.failure : { code: "unexpected" };
-      server.log[failure.code === "unexpected" ? "error" : "warn"]({ err: error, type: request.type }, "Job failed");
+      if (failure.code === "unexpected" || (failure.code === "interrupted" && !controller.signal.aborted)) {
+        server.log.error({ err: error, type: request.type }, "Job failed");
+      } else {
+        server.log.warn({ code: failure.code, type: request.type }, "Job did not complete");
+      }
       state = { status: "failed", failure };
     }
     clearInterval(heartbeat);

@@ -2,8 +2,7 @@ import { hash } from "node:crypto";
 import { readFileSync } from "node:fs";
 import { mkdir, readdir, stat } from "node:fs/promises";
 import path from "node:path";
-import type { Readable } from "node:stream";
-import { buffer } from "node:stream/consumers";
+import { finished } from "node:stream/promises";
 import chunk from "lodash/chunk";
 import pMap from "p-map";
 import { ZipFile } from "yazl";
@@ -62,21 +61,15 @@ async function writeClip(audioDirectory: string, audioId: string, mp3Bytes: Buff
  */
 async function* generateZip(audioDirectory: string, sortedIds: string[]): AsyncGenerator<Buffer> {
   const zip = new ZipFile();
-  const output = zip.outputStream as Readable;
+  const pendingParts: Buffer[] = [];
+  zip.outputStream.on("data", (part: Buffer) => pendingParts.push(part));
   for (const audioIds of chunk(sortedIds, CLIPS_PER_ZIP_CHUNK)) {
     for (const fileName of audioIds.map((audioId) => `${audioId}.mp3`)) {
       zip.addBuffer(readFileSync(path.join(audioDirectory, fileName)), fileName, ZIP_ENTRY_OPTIONS);
     }
-    yield readBufferedBytes(output);
+    yield Buffer.concat(pendingParts.splice(0));
   }
   zip.end();
-  yield await buffer(output);
-}
-
-function readBufferedBytes(stream: Readable): Buffer {
-  const parts: Buffer[] = [];
-  while (stream.readableLength > 0) {
-    parts.push(stream.read() as Buffer);
-  }
-  return Buffer.concat(parts);
+  await finished(zip.outputStream);
+  yield Buffer.concat(pendingParts);
 }

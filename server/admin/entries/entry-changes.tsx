@@ -1,3 +1,4 @@
+import differenceWith from "lodash/differenceWith";
 import isEqual from "lodash/isEqual";
 import { Fragment, type ReactNode } from "react";
 import type { LexiconEntry } from "@/core/lexicon/entry";
@@ -18,22 +19,24 @@ export function EntryChanges({ before, after }: { before: LexiconEntry; after: L
   if (changedNames.length === 0) {
     return null;
   }
+  const removed = omitSharedItems(before, after);
+  const added = omitSharedItems(after, before);
   return (
     <dl className="facts entry-changes">
       {changedNames.map((name) => (
         <Fragment key={name}>
           <dt>{messages.fields[name]}</dt>
           <dd>
-            {hasValue(before, name) && (
+            {hasValue(removed, name) && (
               <del className="tone-error">
                 <span className="visually-hidden">{messages.before} </span>
-                <FieldValue entry={before} name={name} />
+                <FieldValue entry={removed} name={name} />
               </del>
             )}{" "}
-            {hasValue(after, name) && (
+            {hasValue(added, name) && (
               <ins className="tone-success">
                 <span className="visually-hidden">{messages.after} </span>
-                <FieldValue entry={after} name={name} />
+                <FieldValue entry={added} name={name} />
               </ins>
             )}
           </dd>
@@ -66,6 +69,23 @@ export function FieldValue({ entry, name }: { entry: LexiconEntry; name: FieldNa
     default:
       return entry[name].join("; ");
   }
+}
+
+function omitSharedItems(entry: LexiconEntry, other: LexiconEntry): LexiconEntry {
+  return {
+    ...entry,
+    variants: subtractItems(entry.variants, other.variants),
+    tags: subtractItems(entry.tags, other.tags),
+    senses: subtractItems(entry.senses, other.senses),
+    examples: subtractItems(entry.examples, other.examples),
+    sources: subtractItems(entry.sources, other.sources),
+  };
+}
+
+/** Keeps all `items` when the two lists differ only in order. */
+function subtractItems<Item>(items: Item[], otherItems: Item[]): Item[] {
+  const ownItems = differenceWith(items, otherItems, isEqual);
+  return ownItems.length === 0 && items.length === otherItems.length ? items : ownItems;
 }
 
 function hasValue(entry: LexiconEntry, name: FieldName): boolean {

@@ -1,4 +1,6 @@
+import { createEntry } from "@/dev/testing/test-pack";
 import { setUpTestServer } from "@/dev/testing/test-server";
+import { insertEntries } from "@/server/dictionary/entry-store";
 import { createImport, findImport, listRecentImports } from "@/server/import/staging/import-store";
 import { previewImport } from "@/server/import/staging/preview-import";
 import { MAX_TABLE_BYTES } from "@/server/import/table";
@@ -32,6 +34,16 @@ test("shows markup in a file name, a header and a cell as text", async () => {
 
   expect(body).toContain("&lt;b&gt;awe");
   expect(body).not.toContain("<b>");
+});
+
+test("does not show the kept senses of a changed entry as removed", async () => {
+  await insertEntries(context.database, [createEntry("mase", "masa")], "Berfin");
+  const importId = await createPreview("headword,type,turkish\nmase,noun,balık");
+
+  const { body } = await context.getPage(getImportPath(importId));
+
+  expect(body).toContain("balık</ins>");
+  expect(body).not.toContain("</del>");
 });
 
 test("says that a table's audio files need a zip", async () => {

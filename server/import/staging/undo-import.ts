@@ -2,7 +2,7 @@ import { sql } from "kysely";
 import type { Database } from "@/server/database/database";
 import { lockEntries, saveRevisions } from "@/server/dictionary/save-revisions";
 
-export interface UndoResult {
+interface UndoResult {
   revertedCount: number;
   /** Entries that were edited after the import, and so stay as they are. */
   keptCount: number;
