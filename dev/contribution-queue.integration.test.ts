@@ -13,6 +13,9 @@ import { encodeTestRecording } from "./testing/test-contributions";
 import { createTestDevice } from "./testing/test-device";
 import { enqueueSubmission, openTestQueue } from "./testing/test-queue";
 
+// The test device imports this native module to hash packs, which the queue never does.
+jest.mock("expo-crypto", () => ({}));
+
 const DEVICE_COUNT = 10;
 const SUBMISSIONS_PER_DEVICE = 20;
 const RESPONSE_COUNT_AT_FAULT = 80;
