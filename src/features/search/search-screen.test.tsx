@@ -14,6 +14,8 @@ const entries = [
 async function typeQuery(text) {
   fireEvent.changeText(await screen.findByRole("searchbox"), text);
   await advanceTime(150);
+  // The debounced query starts with the render that follows, and delivers its results on the next timer.
+  await advanceTime(1);
 }
 
 async function renderResults(text, packEntries = entries) {

@@ -20,7 +20,7 @@ export function ProgressBar({ fraction, label, color = "accent" }: ProgressBarPr
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={Math.floor(fraction * 100)}
-      style={[styles.bar, { backgroundColor: palette.surfaceMuted }]}
+      style={[styles.bar, { backgroundColor: palette.ripple }]}
     >
       <View style={[styles.bar, { width: `${fraction * 100}%`, backgroundColor: palette[color] }]} />
     </View>

@@ -1,8 +1,9 @@
 import { getLocales } from "expo-localization";
 import { createInstance } from "i18next";
 import { initReactI18next } from "react-i18next";
+import english from "@/locales/en.json";
+import turkish from "@/locales/tr.json";
 import type { Settings } from "@/src/lib/data/settings";
-import { english, turkish } from "./resources";
 
 declare module "i18next" {
   interface CustomTypeOptions {
@@ -13,7 +14,7 @@ declare module "i18next" {
 export const i18n = createInstance();
 
 void i18n.use(initReactI18next).init({
-  resources: { tr: { translation: turkish }, en: { translation: english } },
+  resources: { tr: { translation: turkish }, en: { translation: english satisfies typeof turkish } },
   lng: getDeviceLanguage(),
   initAsync: false,
   // Strings are rendered as native text, never as HTML.
