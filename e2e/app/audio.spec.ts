@@ -1,14 +1,6 @@
-import type { Page } from "@playwright/test";
 import { installDictionary, openEntry } from "@/e2e/support/app-actions";
 import { expect, test } from "@/e2e/support/app-fixtures";
-
-async function expectClipToPlay(page: Page, headword: string) {
-  const playButton = page.getByRole("button", { name: `Play ${headword}`, exact: true });
-  await playButton.click();
-  await expect(page.getByRole("button", { name: `Stop ${headword}` })).toBeVisible();
-  // After a failure the button would offer a retry instead.
-  await expect(playButton).toBeVisible();
-}
+import { expectClipToPlay } from "@/e2e/support/audio-actions";
 
 test.beforeEach(({ page }) => installDictionary(page));
 

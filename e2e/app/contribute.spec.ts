@@ -1,5 +1,6 @@
 import { installDictionary, openEntry } from "@/e2e/support/app-actions";
 import { expect, test } from "@/e2e/support/app-fixtures";
+import { recordPronunciation } from "@/e2e/support/contribution-actions";
 
 test.use({ permissions: ["microphone"] });
 
@@ -8,10 +9,7 @@ test("acceptance 10: a pronunciation submitted offline is queued, and sent once 
   await openEntry(page, "dewe");
   await context.setOffline(true);
 
-  await page.getByRole("button", { name: "Send pronunciation" }).click();
-  await page.getByRole("button", { name: "Record", exact: true }).click();
-  await expect(page.getByRole("timer")).toHaveText(/^0:0[2-9]/);
-  await page.getByRole("button", { name: "Stop recording" }).click();
+  await recordPronunciation(page);
   await page.getByRole("button", { name: "Send", exact: true }).click();
   await expect(page.getByRole("alert")).toHaveText("Thank you! We will send it when you connect.");
   await page.getByRole("button", { name: "Back" }).click();
