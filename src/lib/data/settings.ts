@@ -3,9 +3,7 @@ import { randomUUID } from "expo-crypto";
 import { z } from "zod";
 import { createStore, type StoreApi } from "zustand/vanilla";
 import { SEARCH_DIRECTIONS } from "@/core/search/search-types";
-
-export const THEME_SETTINGS = ["system", "light", "dark"] as const;
-export const LANGUAGE_SETTINGS = ["system", "tr", "en"] as const;
+import { LANGUAGE_SETTINGS, THEME_SETTINGS } from "./setting-options";
 
 /** Each field has its own storage key and default, so that one invalid value resets no other. */
 const storedSettingsSchema = z.object({
