@@ -25,7 +25,7 @@ export interface ServerProcess extends ServerStorage {
 }
 
 /** Starts `npm run start:server` as a child process on a free port and empty storage. */
-export async function startServerProcess(): Promise<ServerProcess> {
+export async function startServerProcess(extraEnvironment: Record<string, string> = {}): Promise<ServerProcess> {
   const storage = await createServerStorage();
   const applicationName = randomUUID();
   const logLines: string[] = [];
@@ -35,6 +35,7 @@ export async function startServerProcess(): Promise<ServerProcess> {
     HOST: "127.0.0.1",
     LOG_LEVEL: "info",
     PGAPPNAME: applicationName,
+    ...extraEnvironment,
   };
   let server = await spawnServer({ ...environment, PORT: "0" }, logLines);
 
