@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { TextField } from "@/src/lib/components/text-field";
-import type { turkish } from "@/src/lib/i18n/resources";
+import type turkish from "@/locales/tr.json";
 import type { FormValues, TextFieldName } from "./form-values";
 import type { FormInputs } from "./use-form-inputs";
 
