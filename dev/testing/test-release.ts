@@ -31,7 +31,7 @@ export const WIFI_LOGIN_PAGE = "\n<!doctype html><title>Sign in to the Wi-Fi</ti
 export async function buildTestAudio(clips: Buffer[]): Promise<TestAudio> {
   const directory = await mkdtemp(path.join(tmpdir(), "cekuye-audio-"));
   const clipsById = new Map(clips.map((clip) => [computeAudioId(clip), clip]));
-  const audioPack = await writeAudioFiles(directory, [...clipsById.keys()], async (id) => clipsById.get(id) ?? null);
+  const audioPack = await writeAudioFiles(directory, [...clipsById.keys()], async () => clipsById);
   if (audioPack === null) {
     throw new Error("buildTestAudio needs at least one clip");
   }

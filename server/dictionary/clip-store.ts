@@ -25,8 +25,13 @@ export async function storeClips(
 }
 
 export async function findClip(database: Database, audioId: string): Promise<Buffer | null> {
-  const row = await database.selectFrom("clip").select("bytes").where("id", "=", audioId).executeTakeFirst();
-  return row?.bytes ?? null;
+  return (await findClips(database, [audioId])).get(audioId) ?? null;
+}
+
+/** `audioIds` must not be empty. */
+export async function findClips(database: Database, audioIds: string[]): Promise<Map<string, Buffer>> {
+  const rows = await database.selectFrom("clip").select(["id", "bytes"]).where("id", "in", audioIds).execute();
+  return new Map(rows.map(({ id, bytes }) => [id, bytes]));
 }
 
 /** Returns the ids of the clips that were imported from the files with `sourceHashes`, by source hash. */

@@ -2,7 +2,7 @@ import { existsSync, readFileSync } from "node:fs";
 import { mkdir, readFile } from "node:fs/promises";
 import path from "node:path";
 import { computeAudioId } from "@/server/audio/convert-audio";
-import type { ClipReader } from "@/server/release/write-audio-files";
+import type { ClipReader } from "@/server/release/write-next-release";
 import { writeFileAtomically } from "@/server/release/write-file-atomically";
 import type { ClipCache } from "./clip-cache";
 

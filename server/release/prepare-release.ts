@@ -7,14 +7,14 @@ import { PACK_SCHEMA_VERSION } from "@/core/pack/pack-info";
 import type { ProgressReporter } from "@/server/jobs/job-state";
 import { type PackContent, writePackDatabase } from "@/server/pack/write-pack-database";
 import { verifyRelease } from "./verify-release";
-import { type ClipReader, writeAudioFiles } from "./write-audio-files";
+import { type ClipBatchReader, writeAudioFiles } from "./write-audio-files";
 import { writeFileAtomically } from "./write-file-atomically";
 
 /** Writes and verifies the files of a release. Apps see none of it until `activateRelease`. */
 export async function prepareRelease(
   releaseDirectory: string,
   content: PackContent,
-  readClip: ClipReader,
+  readClips: ClipBatchReader,
   onProgress?: ProgressReporter,
 ): Promise<Manifest> {
   onProgress?.({ step: "pack" });
@@ -31,7 +31,7 @@ export async function prepareRelease(
     entryCount: content.entries.length,
     audioCount: audioIds.length,
     url,
-    audioPack: await writeAudioFiles(releaseDirectory, audioIds, readClip),
+    audioPack: await writeAudioFiles(releaseDirectory, audioIds, readClips),
   };
 
   onProgress?.({ step: "verify" });

@@ -8,7 +8,7 @@ import type { LexiconEntry } from "@/core/lexicon/entry";
 import { listSchedule } from "@/core/schedule/schedule-queries";
 import { readReferenceContent } from "@/server/content/read-reference-content";
 import type { Database } from "@/server/database/database";
-import { findClip, listMissingClipIds } from "@/server/dictionary/clip-store";
+import { findClips, listMissingClipIds } from "@/server/dictionary/clip-store";
 import { loadDictionarySnapshot, markPublished } from "@/server/dictionary/dictionary-snapshot";
 import type { ProgressReporter } from "@/server/jobs/job-state";
 import type { PackContent } from "@/server/pack/write-pack-database";
@@ -79,9 +79,8 @@ async function writeReleaseFiles(
   { releaseDirectory, onProgress }: PublishOptions,
   content: PackContent,
 ): Promise<Manifest> {
-  const readClip = (audioId: string): Promise<Buffer | null> => findClip(database, audioId);
   try {
-    return await prepareRelease(releaseDirectory, content, readClip, onProgress);
+    return await prepareRelease(releaseDirectory, content, (audioIds) => findClips(database, audioIds), onProgress);
   } finally {
     await rejectWithdrawnClips(database, releaseDirectory, content.entries);
   }

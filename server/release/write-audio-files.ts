@@ -1,19 +1,17 @@
 import { hash } from "node:crypto";
-import { readFileSync } from "node:fs";
+import { readFileSync, renameSync, writeFileSync } from "node:fs";
 import { mkdir, readdir, stat } from "node:fs/promises";
 import path from "node:path";
 import { finished } from "node:stream/promises";
 import chunk from "lodash/chunk";
-import pMap from "p-map";
 import { ZipFile } from "yazl";
 import type { Manifest } from "@/core/api/manifest";
 import { computeAudioId } from "@/server/audio/convert-audio";
 import { writeFileAtomically } from "./write-file-atomically";
 
-export type ClipReader = (audioId: string) => Promise<Buffer | null>;
+export type ClipBatchReader = (audioIds: string[]) => Promise<Map<string, Buffer | null>>;
 
-const WRITE_CONCURRENCY = 8;
-const CLIPS_PER_ZIP_CHUNK = 100;
+const CLIPS_PER_BATCH = 100;
 // A DOS timestamp is in local time, so a local date gives the same bytes in every time zone.
 const ZIP_ENTRY_OPTIONS = { compress: false, mtime: new Date(2000, 0, 1), forceDosTimestamp: true, mode: 0o100644 };
 
@@ -21,7 +19,7 @@ const ZIP_ENTRY_OPTIONS = { compress: false, mtime: new Date(2000, 0, 1), forceD
 export async function writeAudioFiles(
   releaseDirectory: string,
   audioIds: string[],
-  readClip: ClipReader,
+  readClips: ClipBatchReader,
 ): Promise<Manifest["audioPack"]> {
   const audioDirectory = path.join(releaseDirectory, "audio");
   await mkdir(audioDirectory, { recursive: true });
@@ -31,9 +29,12 @@ export async function writeAudioFiles(
   const sortedIds = [...new Set(audioIds)].sort();
   const existingNames = new Set(await readdir(audioDirectory));
   const missingIds = sortedIds.filter((audioId) => !existingNames.has(`${audioId}.mp3`));
-  await pMap(missingIds, async (audioId) => writeClip(audioDirectory, audioId, await readClip(audioId)), {
-    concurrency: WRITE_CONCURRENCY,
-  });
+  for (const batchIds of chunk(missingIds, CLIPS_PER_BATCH)) {
+    const clips = await readClips(batchIds);
+    for (const audioId of batchIds) {
+      writeClip(audioDirectory, audioId, clips.get(audioId) ?? null);
+    }
+  }
 
   // Each id is the hash of its clip, so the ids determine every byte of the zip.
   const zipName = `pack-${hash("sha256", sortedIds.join()).slice(0, 16)}.zip`;
@@ -44,7 +45,8 @@ export async function writeAudioFiles(
   return { url: `/audio/${zipName}`, sizeBytes: (await stat(zipPath)).size };
 }
 
-async function writeClip(audioDirectory: string, audioId: string, mp3Bytes: Buffer | null): Promise<void> {
+/** Synchronous, because for thousands of small files the asynchronous calls cost more than the writes. */
+function writeClip(audioDirectory: string, audioId: string, mp3Bytes: Buffer | null): void {
   if (mp3Bytes === null) {
     throw new Error(`Clip not found: audioId=${audioId}`);
   }
@@ -52,7 +54,9 @@ async function writeClip(audioDirectory: string, audioId: string, mp3Bytes: Buff
   if (actualId !== audioId) {
     throw new Error(`Clip checksum mismatch: expected=${audioId}, actual=${actualId}`);
   }
-  await writeFileAtomically(path.join(audioDirectory, `${audioId}.mp3`), mp3Bytes);
+  const temporaryPath = path.join(audioDirectory, `.${audioId}.tmp`);
+  writeFileSync(temporaryPath, mp3Bytes);
+  renameSync(temporaryPath, path.join(audioDirectory, `${audioId}.mp3`));
 }
 
 /**
@@ -63,7 +67,7 @@ async function* generateZip(audioDirectory: string, sortedIds: string[]): AsyncG
   const zip = new ZipFile();
   const pendingParts: Buffer[] = [];
   zip.outputStream.on("data", (part: Buffer) => pendingParts.push(part));
-  for (const audioIds of chunk(sortedIds, CLIPS_PER_ZIP_CHUNK)) {
+  for (const audioIds of chunk(sortedIds, CLIPS_PER_BATCH)) {
     for (const fileName of audioIds.map((audioId) => `${audioId}.mp3`)) {
       zip.addBuffer(readFileSync(path.join(audioDirectory, fileName)), fileName, ZIP_ENTRY_OPTIONS);
     }

@@ -1,3 +1,4 @@
+import pMap from "p-map";
 import type { Manifest } from "@/core/api/manifest";
 import { toLocalDate } from "@/core/dates/local-date";
 import type { LexiconEntry } from "@/core/lexicon/entry";
@@ -6,7 +7,8 @@ import { readReferenceContent } from "@/server/content/read-reference-content";
 import { activateRelease } from "./activate-release";
 import { prepareRelease } from "./prepare-release";
 import { queryPack, readManifest } from "./read-release";
-import type { ClipReader } from "./write-audio-files";
+
+export type ClipReader = (audioId: string) => Promise<Buffer | null>;
 
 /** Releases `entries` with the files in `content/`. The version and schedule continue from the directory's release. */
 export async function writeNextRelease(
@@ -22,7 +24,11 @@ export async function writeNextRelease(
     entries,
     previousSchedule: previous === null ? [] : await queryPack(releaseDirectory, previous, listSchedule),
   };
-  const manifest = await prepareRelease(releaseDirectory, content, readClip);
+  const manifest = await prepareRelease(
+    releaseDirectory,
+    content,
+    async (audioIds) => new Map(await pMap(audioIds, async (audioId) => [audioId, await readClip(audioId)] as const)),
+  );
   await activateRelease(releaseDirectory, manifest);
   return manifest;
 }
