@@ -8,6 +8,13 @@ import { checkConnection } from "@/server/database/open-database";
 import type { ContributionStore, Submission, SubmissionResult } from "./contribution-store";
 import { withdrawRecordings } from "./withdraw-recordings";
 
+interface SubmissionState {
+  isDeviceDeleted: boolean;
+  /** Null unless the submission is a repeat. */
+  storedStatus: ReviewStatus | null;
+  timesInWindow: Date[];
+}
+
 export function createPostgresStore(database: Database, releaseDirectory: string): ContributionStore {
   return {
     addSubmission: (submission) =>
@@ -34,26 +41,42 @@ function runWithDeviceLock<Result>(
 }
 
 async function addSubmission(transaction: Database, submission: Submission): Promise<SubmissionResult> {
-  const { id, deviceId } = submission.contribution;
-  if (await isDeviceDeleted(transaction, deviceId)) {
+  const { isDeviceDeleted, storedStatus, timesInWindow } = await readSubmissionState(transaction, submission);
+  if (isDeviceDeleted) {
     return { outcome: "device_deleted" };
   }
-  const storedStatus = await findStatus(transaction, id);
   if (storedStatus !== null) {
     return { outcome: "stored", status: storedStatus };
   }
-  const recentRows = await transaction
-    .selectFrom("contribution")
-    .select("receivedAt")
-    .where("deviceId", "=", deviceId)
-    .where("receivedAt", ">", getLimitWindowStart(submission.receivedAt))
-    .execute();
-  const retryAt = getLimitExpiry(recentRows.map(({ receivedAt }) => receivedAt));
+  const retryAt = getLimitExpiry(timesInWindow);
   if (retryAt !== null) {
     return { outcome: "limit_reached", retryAt };
   }
   await insertSubmission(transaction, submission);
   return { outcome: "stored", status: "sent" };
+}
+
+/** Uses one statement, because round trips to the database are the largest cost of a submission. */
+function readSubmissionState(
+  transaction: Database,
+  { contribution, receivedAt }: Submission,
+): Promise<SubmissionState> {
+  const { id, deviceId } = contribution;
+  const isDeviceDeleted = sql<boolean>`EXISTS (
+    SELECT FROM deleted_device WHERE device_id_hash = ${hash("sha256", deviceId)}
+  )`;
+  const storedStatus = sql<ReviewStatus | null>`(SELECT status FROM contribution WHERE id = ${id})`;
+  const timesInWindow = sql<Date[]>`ARRAY(
+    SELECT received_at FROM contribution
+    WHERE device_id = ${deviceId} AND received_at > ${getLimitWindowStart(receivedAt)}
+  )`;
+  return transaction
+    .selectNoFrom([
+      isDeviceDeleted.as("isDeviceDeleted"),
+      storedStatus.as("storedStatus"),
+      timesInWindow.as("timesInWindow"),
+    ])
+    .executeTakeFirstOrThrow();
 }
 
 async function insertSubmission(
@@ -85,15 +108,6 @@ async function findStatus(database: Database, contributionId: string): Promise<R
     .where("id", "=", contributionId)
     .executeTakeFirst();
   return row?.status ?? null;
-}
-
-async function isDeviceDeleted(transaction: Database, deviceId: string): Promise<boolean> {
-  const row = await transaction
-    .selectFrom("deletedDevice")
-    .select("deviceIdHash")
-    .where("deviceIdHash", "=", hash("sha256", deviceId))
-    .executeTakeFirst();
-  return row !== undefined;
 }
 
 async function deleteDeviceData(transaction: Database, deviceId: string, releaseDirectory: string): Promise<number> {
