@@ -12,7 +12,7 @@ import { Separator } from "@/src/lib/components/separator";
 import { SCREEN_MARGIN } from "@/src/lib/theme/theme";
 import { DerivedMatchOffer } from "./derived-match-offer";
 import { ResultRow } from "./result-row";
-import { OPPOSITE_DIRECTIONS, type SearchOutcome } from "./use-search";
+import { OPPOSITE_DIRECTIONS, type SearchOutcome } from "./run-search";
 
 const SECTIONS = { exact: "direct", prefix: "direct", derived: "derived", near: "near" } as const satisfies Record<
   MatchKind,

@@ -4,10 +4,11 @@ import { useRecordLookup } from "@/src/features/saved/use-record-lookup";
 import { Screen } from "@/src/lib/components/screen";
 import { useBackButton } from "@/src/lib/hooks/use-back-button";
 import { useSetting } from "@/src/lib/hooks/use-setting";
+import { OPPOSITE_DIRECTIONS } from "./run-search";
 import { SearchDock } from "./search-dock";
 import { SearchHome } from "./search-home";
 import { SearchResults } from "./search-results";
-import { OPPOSITE_DIRECTIONS, useSearch } from "./use-search";
+import { useSearch } from "./use-search";
 
 export function SearchScreen(): ReactNode {
   const [text, setText] = useState("");

@@ -5,8 +5,6 @@ import { useDebouncedQuery } from "@/src/lib/hooks/use-debounced-query";
 import { useRuntime } from "@/src/lib/runtime";
 import { runSearch, type SearchOutcome } from "./run-search";
 
-export { OPPOSITE_DIRECTIONS, type SearchOutcome } from "./run-search";
-
 /** Returns the outcome for the debounced `text`, the previous outcome until that is known, or null without a query. */
 export function useSearch(text: string, direction: SearchDirection): SearchOutcome | null {
   const { packStore } = useRuntime();
