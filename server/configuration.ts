@@ -1,7 +1,5 @@
 import { z } from "zod";
-
-/** A missing prerequisite or an invalid setting. Commands print its message without a stack trace. */
-export class ConfigurationError extends Error {}
+import { OperatorError } from "./operator-error";
 
 export interface Configuration {
   databaseUrl: string;
@@ -63,7 +61,7 @@ export function readDatabaseUrl(environment: Environment): string {
 function parseEnvironment<Variables>(schema: z.ZodType<Variables>, environment: Environment): Variables {
   const result = schema.safeParse(environment);
   if (!result.success) {
-    throw new ConfigurationError(
+    throw new OperatorError(
       result.error.issues.map(({ path, message }) => `${String(path[0])} ${message}.`).join("\n"),
     );
   }

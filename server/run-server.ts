@@ -1,8 +1,9 @@
 import { access, constants, mkdir } from "node:fs/promises";
 import closeWithGrace from "close-with-grace";
 import { runFfmpeg } from "./audio/run-ffmpeg";
-import { type Configuration, ConfigurationError } from "./configuration";
+import type { Configuration } from "./configuration";
 import { createServer } from "./create-server";
+import { OperatorError } from "./operator-error";
 import type { Database } from "./database/database";
 
 const SHUTDOWN_TIMEOUT_MS = 20_000;
@@ -29,7 +30,7 @@ export async function runServer(configuration: Configuration, database: Database
   try {
     return await server.listen({ host, port });
   } catch (error) {
-    throw new ConfigurationError(`The server cannot listen on HOST=${host}, PORT=${port} (${String(error)}).`);
+    throw new OperatorError(`The server cannot listen on HOST=${host}, PORT=${port} (${String(error)}).`);
   }
 }
 
@@ -38,6 +39,6 @@ async function prepareReleaseDirectory(releaseDirectory: string): Promise<void> 
     await mkdir(releaseDirectory, { recursive: true });
     await access(releaseDirectory, constants.W_OK);
   } catch (error) {
-    throw new ConfigurationError(`RELEASE_DIRECTORY must be a writable directory (${String(error)}).`);
+    throw new OperatorError(`RELEASE_DIRECTORY must be a writable directory (${String(error)}).`);
   }
 }

@@ -1,7 +1,7 @@
 import path from "node:path";
 import { TEST_LOGIN } from "@/dev/test-login";
 import { ADMIN_PATHS } from "@/server/admin/admin-paths";
-import { ConfigurationError, readConfiguration } from "@/server/configuration";
+import { readConfiguration } from "@/server/configuration";
 import type { Database } from "@/server/database/database";
 import { openDatabase } from "@/server/database/open-database";
 import { countEntries } from "@/server/dictionary/entry-search";
@@ -9,8 +9,10 @@ import { insertEntries } from "@/server/dictionary/entry-store";
 import { loadGuideAndCalendar } from "@/server/dictionary/reference-documents";
 import { createEditor, listEditorNames } from "@/server/editors/editor-accounts";
 import { readStarterLexicon } from "@/server/import/read-lexicon-files";
+import { OperatorError } from "@/server/operator-error";
 import { publishRelease } from "@/server/release/publish-release";
 import { readManifest } from "@/server/release/read-release";
+import { listReleases } from "@/server/release/release-store";
 import { runCommand } from "@/server/run-command";
 import { runServer } from "@/server/run-server";
 
@@ -24,9 +26,7 @@ async function addTestLogin(database: Database): Promise<void> {
   if (editorNames.length === 0) {
     await createEditor(database, TEST_LOGIN.name, TEST_LOGIN.password);
   } else if (!editorNames.includes(TEST_LOGIN.name)) {
-    throw new ConfigurationError(
-      "DATABASE_URL names a database with real editors; dev:server adds no test login to it.",
-    );
+    throw new OperatorError("DATABASE_URL names a database with real editors; dev:server adds no test login to it.");
   }
 }
 
@@ -35,7 +35,8 @@ async function addStarterContent(database: Database, releaseDirectory: string): 
     await loadGuideAndCalendar(database, TEST_LOGIN.name);
     await insertEntries(database, await readStarterLexicon(), TEST_LOGIN.name);
   }
-  if ((await readManifest(releaseDirectory)) === null) {
+  // The default directory may hold a release of another database.
+  if ((await listReleases(database)).length === 0 || (await readManifest(releaseDirectory)) === null) {
     await publishRelease(database, { releaseDirectory, editorName: TEST_LOGIN.name });
   }
 }

@@ -2,14 +2,13 @@ import { statSync } from "node:fs";
 import path from "node:path";
 import { Command, InvalidArgumentError, Option } from "commander";
 import throttle from "lodash/throttle";
-import { CodedError } from "@/core/coded-error";
-import { ContentError } from "@/server/content/content-error";
 import { createDirectoryClipCache } from "@/server/import/directory-clip-cache";
 import { LEXICON_FIELDS } from "@/server/import/lexicon-fields";
 import { readLexiconFiles } from "@/server/import/read-lexicon-files";
 import { TEXT_ENCODINGS, type TextEncoding } from "@/server/import/table";
 import type { ColumnMapping } from "@/server/import/table-layout";
 import { writeNextRelease } from "@/server/release/write-next-release";
+import { runCommand } from "@/server/run-command";
 
 const PROGRESS_INTERVAL_MS = 2000;
 
@@ -64,9 +63,4 @@ const command = new Command("build:pack")
   .addOption(new Option("--encoding <name>", "the encoding of text files").choices(TEXT_ENCODINGS).default("utf-8"))
   .action(buildPack);
 
-command.parseAsync().catch((error: unknown) => {
-  if (error instanceof CodedError || error instanceof ContentError) {
-    command.error(`${error.message}\nNo release was written.`);
-  }
-  throw error;
-});
+runCommand(() => command.parseAsync(), "No release was written.");

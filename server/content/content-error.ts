@@ -1,5 +1,7 @@
-/** Invalid content in a file under `content/`. Commands print its message without a stack trace. */
-export class ContentError extends Error {
+import { OperatorError } from "@/server/operator-error";
+
+/** Invalid content in a file under `content/`. */
+export class ContentError extends OperatorError {
   constructor(filePath: string, cause: string) {
     super(`${filePath}: ${cause}`);
     this.name = "ContentError";

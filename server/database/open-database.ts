@@ -1,5 +1,5 @@
 import { sql } from "kysely";
-import { ConfigurationError } from "@/server/configuration";
+import { OperatorError } from "@/server/operator-error";
 import { connectDatabase, type Database } from "./database";
 import { migrateDatabase } from "./migrate-database";
 
@@ -9,7 +9,7 @@ export async function openDatabase(databaseUrl: string): Promise<Database> {
   try {
     await checkConnection(database);
   } catch (error) {
-    throw new ConfigurationError(`PostgreSQL is not reachable at DATABASE_URL (${String(error)}).`);
+    throw new OperatorError(`PostgreSQL is not reachable at DATABASE_URL (${String(error)}).`);
   }
   await migrateDatabase(database);
   return database;

@@ -1,6 +1,7 @@
 import Database from "better-sqlite3";
 import { getPackInfo } from "@/core/pack/pack-info";
 import type { SqlDatabase } from "@/core/sql-database";
+import { OperatorError } from "@/server/operator-error";
 import { adaptDatabase } from "./adapt-database";
 
 /** Opens a pack read-only. Rejects when `filePath` is missing or is not a pack. */
@@ -12,6 +13,6 @@ export async function openPackFile(filePath: string): Promise<SqlDatabase> {
     return pack;
   } catch (error) {
     await pack?.closeAsync();
-    throw new Error(`Cannot open the pack: filePath=${filePath}, cause=${String(error)}`, { cause: error });
+    throw new OperatorError(`Cannot open the pack: filePath=${filePath}, cause=${String(error)}`, { cause: error });
   }
 }
