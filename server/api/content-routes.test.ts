@@ -82,6 +82,18 @@ test.each(["/content/latest.json", "/audio/pack.zip"])("replies 404 for %s befor
   expect([response.statusCode, response.json().code]).toEqual([404, "not_found"]);
 });
 
+test("serves an earlier pack", async () => {
+  await writeReleaseFile("content/41.db", "01234");
+
+  expect((await server.inject("/content/41.db")).body).toBe("01234");
+});
+
+test.each(["/content/43.db", "/audio/pack-77aa.zip"])("does not serve %s of a failed publish", async (url) => {
+  await writeReleaseFile(url, "01234");
+
+  expect((await server.inject(url)).statusCode).toBe(404);
+});
+
 test("does not serve a temporary file", async () => {
   await writeReleaseFile("content/43.db.tmp", "01234");
 

@@ -1,7 +1,7 @@
 import path from "node:path";
 import fastifyStatic from "@fastify/static";
 import type { FastifyInstance, FastifyReply } from "fastify";
-import { MANIFEST_PATH } from "@/core/api/manifest";
+import { type Manifest, MANIFEST_PATH } from "@/core/api/manifest";
 import { readManifest } from "@/server/release/read-release";
 import { ApiError } from "./api-error";
 
@@ -9,8 +9,7 @@ export interface ContentRouteOptions {
   releaseDirectory: string;
 }
 
-/** Packs are named by version and audio zips by content hash, so their bytes never change. */
-const IMMUTABLE_PATH = /^\/(content\/\d+\.db|audio\/[\w-]+\.zip)$/;
+const PACK_PATH = /^\/content\/(\d+)\.db$/;
 /** Clips are revalidated, so that a withdrawn recording leaves HTTP caches. */
 const CLIP_PATH = /^\/audio\/[\w-]+\.mp3$/;
 const PATH_TRAVERSAL = /[/\\]|\.\./;
@@ -36,19 +35,26 @@ export async function registerContentRoutes(
       if (PATH_TRAVERSAL.test(fileName)) {
         throw new ApiError("invalid_path", `The path leads outside the release directory ${directory}`);
       }
-      return sendReleaseFile(reply, `${directory}/${fileName}`);
+      return sendReleaseFile(reply, releaseDirectory, `${directory}/${fileName}`);
     });
   }
 }
 
-function sendReleaseFile(reply: FastifyReply, filePath: string): FastifyReply {
-  if (IMMUTABLE_PATH.test(filePath)) {
-    return reply.sendFile(filePath, { maxAge: "1y", immutable: true });
-  }
+async function sendReleaseFile(reply: FastifyReply, releaseDirectory: string, filePath: string): Promise<FastifyReply> {
   if (filePath === MANIFEST_PATH || CLIP_PATH.test(filePath)) {
     return sendRevalidatedFile(reply, filePath);
   }
-  throw new ApiError("not_found", "The path is not a file of a release");
+  const manifest = await readManifest(releaseDirectory);
+  if (manifest === null || !isImmutableFile(manifest, filePath)) {
+    throw new ApiError("not_found", "The path is not a file of a release");
+  }
+  return reply.sendFile(filePath, { maxAge: "1y", immutable: true });
+}
+
+/** A published pack or audio zip never changes. The pack of a failed publish does: the next one reuses its version. */
+function isImmutableFile(manifest: Manifest, filePath: string): boolean {
+  const packVersion = PACK_PATH.exec(filePath)?.[1];
+  return packVersion === undefined ? filePath === manifest.audioPack?.url : Number(packVersion) <= manifest.version;
 }
 
 function sendRevalidatedFile(reply: FastifyReply, filePath: string): FastifyReply {

@@ -1,10 +1,16 @@
 import { readdir, rm } from "node:fs/promises";
 import path from "node:path";
-import { type Manifest, MANIFEST_PATH } from "@/core/api/manifest";
+import intersection from "lodash/intersection";
+import times from "lodash/times";
+import { getClipPath, type Manifest, MANIFEST_PATH } from "@/core/api/manifest";
+import type { SqlReader } from "@/core/sql-database";
+import { getPackPath, queryPack } from "./read-release";
 import { writeFileAtomically } from "./write-file-atomically";
 
-/** Phones that are downloading an earlier pack can still finish. */
+/** Phones can still finish the download of an earlier pack, and stream its clips. */
 const RETAINED_PACK_COUNT = 3;
+/** A pack, an audio pack, a clip, or a temporary file of an interrupted build. */
+const GENERATED_FILE_NAME = /^(\d+\.db|pack-\w+\.zip|[0-9a-f]{16}\.mp3|\.[0-9a-f-]+\.tmp)$/;
 
 /** Replaces `latest.json` in one step. */
 export async function activateRelease(releaseDirectory: string, manifest: Manifest): Promise<void> {
@@ -15,20 +21,31 @@ export async function activateRelease(releaseDirectory: string, manifest: Manife
   });
 }
 
-/** Deletes old packs, and every audio pack but that of `manifest`, since those may hold a withdrawn recording. */
+/** Deletes the files that no retained release needs, so that a removed recording does not stay public. */
 async function deleteSupersededFiles(releaseDirectory: string, manifest: Manifest): Promise<void> {
-  const packUrls = (await readdir(path.join(releaseDirectory, "content")))
-    .filter((fileName) => /^\d+\.db$/.test(fileName))
-    .sort((first, second) => parseInt(second) - parseInt(first))
-    .slice(RETAINED_PACK_COUNT)
-    .map((fileName) => `/content/${fileName}`);
-  const zipUrls = (await readdir(path.join(releaseDirectory, "audio")))
-    .filter((fileName) => /^pack-\w+\.zip$/.test(fileName))
-    .map((fileName) => `/audio/${fileName}`);
+  const contentUrls = await listFileUrls(releaseDirectory, "/content");
+  const audioUrls = await listFileUrls(releaseDirectory, "/audio");
+  const latestPackUrls = times(RETAINED_PACK_COUNT, (index) => getPackPath(manifest.version - index));
+  const packUrls = intersection(latestPackUrls, contentUrls);
+  const clipUrls = await Promise.all(packUrls.map((url) => queryPack(releaseDirectory, { url }, listClipUrls)));
+  const retainedUrls = new Set([manifest.audioPack?.url, ...packUrls, ...clipUrls.flat()]);
 
-  for (const url of [...packUrls, ...zipUrls]) {
-    if (url !== manifest.url && url !== manifest.audioPack?.url) {
+  for (const url of [...contentUrls, ...audioUrls]) {
+    if (GENERATED_FILE_NAME.test(path.basename(url)) && !retainedUrls.has(url)) {
       await rm(path.join(releaseDirectory, url), { force: true });
     }
   }
+}
+
+async function listFileUrls(releaseDirectory: string, directoryUrl: string): Promise<string[]> {
+  const fileNames = await readdir(path.join(releaseDirectory, directoryUrl));
+  return fileNames.map((fileName) => `${directoryUrl}/${fileName}`);
+}
+
+async function listClipUrls(pack: SqlReader): Promise<string[]> {
+  const rows = await pack.getAllAsync<{ audioId: string }>(
+    "SELECT audio_id AS audioId FROM entry WHERE audio_id IS NOT NULL",
+    [],
+  );
+  return rows.map(({ audioId }) => getClipPath(audioId));
 }

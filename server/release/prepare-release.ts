@@ -6,6 +6,7 @@ import type { Manifest } from "@/core/api/manifest";
 import { PACK_SCHEMA_VERSION } from "@/core/pack/pack-info";
 import type { ProgressReporter } from "@/server/jobs/job-state";
 import { type PackContent, writePackDatabase } from "@/server/pack/write-pack-database";
+import { getPackPath } from "./read-release";
 import { verifyRelease } from "./verify-release";
 import { type ClipBatchReader, writeAudioFiles } from "./write-audio-files";
 import { writeFileAtomically } from "./write-file-atomically";
@@ -18,7 +19,7 @@ export async function prepareRelease(
   onProgress?: ProgressReporter,
 ): Promise<Manifest> {
   onProgress?.({ step: "pack" });
-  const url = `/content/${content.version}.db`;
+  const url = getPackPath(content.version);
   const packFile = await writePackFile(path.join(releaseDirectory, url), content);
 
   onProgress?.({ step: "audio" });

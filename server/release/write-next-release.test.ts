@@ -1,5 +1,5 @@
 import { hash } from "node:crypto";
-import { mkdtemp, readdir, readFile, rm } from "node:fs/promises";
+import { mkdtemp, readdir, readFile, rm, writeFile } from "node:fs/promises";
 import os from "node:os";
 import path from "node:path";
 import { Readable } from "node:stream";
@@ -84,6 +84,43 @@ test("keeps the three latest packs", async () => {
   }
 
   expect(await readdir(path.join(directory, "content"))).toEqual(["2.db", "3.db", "4.db", "latest.json"]);
+});
+
+test("keeps a removed clip while a retained pack refers to it", async () => {
+  await writeRelease();
+
+  await writeRelease(entries.slice(1));
+
+  expect(await readdir(path.join(directory, "audio"))).toContain(`${entries[0].audioId}.mp3`);
+});
+
+test("deletes a clip that no retained pack refers to", async () => {
+  await writeRelease();
+
+  for (let releaseCount = 0; releaseCount < 3; releaseCount++) {
+    await writeRelease(entries.slice(1));
+  }
+
+  expect(await readdir(path.join(directory, "audio"))).not.toContain(`${entries[0].audioId}.mp3`);
+});
+
+test.each([
+  ["deletes the temporary file of an interrupted build", ".0b9c-1a52.tmp", false],
+  ["keeps a file that no build wrote", "dewe.mp3", true],
+])("%s", async (_title, fileName, isKept) => {
+  await writeRelease();
+  await writeFile(path.join(directory, "audio", fileName), "");
+
+  await writeRelease();
+
+  expect((await readdir(path.join(directory, "audio"))).includes(fileName)).toBe(isKept);
+});
+
+test.each(["latest.json", "1.db"])("names a corrupt %s of the previous release", async (fileName) => {
+  await writeRelease();
+  await writeFile(path.join(directory, "content", fileName), "{");
+
+  await expect(writeRelease()).rejects.toThrow(fileName);
 });
 
 test("leaves the previous release active when a clip is missing", async () => {
