@@ -3,6 +3,8 @@ import type { LexiconEntry } from "@/core/lexicon/entry";
 import { combineRows, replaceMappedFields, type RowGroup } from "./combine-rows";
 import { createRowError, type RowError } from "./row-error";
 
+const ROW_NUMBER = /^\d+$/;
+
 /** An entry of the dictionary that rows are merged into. */
 export interface ExistingEntry {
   entry: LexiconEntry;
@@ -21,8 +23,8 @@ export function mergeIdentifiedRows(
   if (inconsistency !== undefined || existing === undefined) {
     return inconsistency ?? combinedEntry;
   }
-  if (existing.isDeleted && existing.entry.headword !== combinedEntry.headword) {
-    return createRowError(rows[0], "id", "deleted_id");
+  if (isDifferentWord(existing, combinedEntry, rows)) {
+    return createRowError(rows[0], "id", "id_taken");
   }
 
   const entry = replaceMappedFields(existing.entry, rows);
@@ -30,6 +32,16 @@ export function mergeIdentifiedRows(
   // A stale row that changes nothing is no conflict: an import makes the revisions in its own file stale.
   const hasConflict = staleRow !== undefined && (existing.isDeleted || !isEqual(entry, existing.entry));
   return hasConflict ? createRowError(staleRow, "revision", "stale_revision") : entry;
+}
+
+/** A new headword is a correction, unless the id is a deleted entry's or the row number of an unrelated table. */
+function isDifferentWord(existing: ExistingEntry, { id, headword, senses }: LexiconEntry, rows: RowGroup): boolean {
+  if (existing.entry.headword === headword) {
+    return false;
+  }
+  const isRowNumber = ROW_NUMBER.test(id) && rows.every((row) => row.revision === null);
+  const hasSharedSense = senses.some((sense) => existing.entry.senses.includes(sense));
+  return existing.isDeleted || (isRowNumber && !hasSharedSense);
 }
 
 /** Rows of one id may leave the type and gender empty, but must not contradict each other. */

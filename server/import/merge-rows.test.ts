@@ -112,6 +112,22 @@ describe("rows with an id", () => {
   test("cannot give the id of a deleted entry to another word", async () => {
     const { errors } = await mergeFile("id,headword,turkish\ns1,awe,su", { existing: [{ ...MASE, isDeleted: true }] });
 
-    expect(errors).toMatchObject([{ code: "deleted_id" }]);
+    expect(errors).toMatchObject([{ code: "id_taken" }]);
+  });
+});
+
+describe("a row with a numeric id", () => {
+  const existing = [{ ...MASE, id: "1" }];
+
+  test("does not replace an unrelated word with the same row number", async () => {
+    const { errors } = await mergeFile("id,headword,turkish\n1,awe,su", { existing });
+
+    expect(errors).toMatchObject([{ code: "id_taken" }]);
+  });
+
+  test("corrects a headword", async () => {
+    const { entries } = await mergeFile("id,headword,turkish\n1,masa,masa", { existing });
+
+    expect(entries).toMatchObject([{ id: "1", headword: "masa" }]);
   });
 });

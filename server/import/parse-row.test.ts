@@ -23,6 +23,12 @@ test("reads every field of a row", async () => {
   ]);
 });
 
+test("reads a dash as an example without a source", async () => {
+  const { entries } = await mergeFile("headword,turkish,example,example_turkish,example_source\nawe,su,awe,su,-");
+
+  expect(entries).toMatchObject([{ examples: [{ source: null }] }]);
+});
+
 test("reads a dash as an empty optional cell", async () => {
   const { entries } = await mergeFile("headword,turkish,type,gender,variants,example\nawe,su,-,-,–,-");
 

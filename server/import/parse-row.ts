@@ -117,18 +117,20 @@ export function getText(row: SourceRow, field: LexiconField): string | null {
   return cleanText(getCell(row, field)) || null;
 }
 
-/** Omits empty items, and the dash that people type for "none". */
+/** False for blank text, and for the dash that people type for "none". */
+function hasValue(text: string): boolean {
+  return /[^\s\p{Cf}\p{Pd}]/u.test(text);
+}
+
 function getList(row: SourceRow, field: LexiconField): string[] {
-  return getCell(row, field)
-    .split(LIST_SEPARATOR)
-    .filter((item) => /[^\s\p{Cf}\p{Pd}]/u.test(item));
+  return getCell(row, field).split(LIST_SEPARATOR).filter(hasValue);
 }
 
 function getExamples(row: SourceRow): Example[] {
   const zazaki = getCell(row, "example_zazaki");
   const turkish = getCell(row, "example_turkish");
-  const isEmpty = getList(row, "example_zazaki").length + getList(row, "example_turkish").length === 0;
-  return isEmpty ? [] : [{ zazaki, turkish, source: getText(row, "example_source") }];
+  const source = getCell(row, "example_source");
+  return hasValue(zazaki) || hasValue(turkish) ? [{ zazaki, turkish, source: hasValue(source) ? source : null }] : [];
 }
 
 function createSchemaError(row: SourceRow, { issues: [issue] }: z.ZodError): RowError {

@@ -26,7 +26,7 @@ const CAUSES = {
   inconsistent_entry: "an earlier row with this id has another value",
   invalid_sibling: "another row with this id is invalid",
   stale_revision: "the entry has changed since this revision",
-  deleted_id: "the id belongs to a deleted entry with another headword",
+  id_taken: "the id belongs to an entry with another headword",
   ambiguous_entry: "several entries match the row; give it a type, a gender or an id",
 };
 
