@@ -11,6 +11,8 @@ test.each([
   ["evler", "ev"],
   ["kitabı", "kitap"],
   ["geldi", "gelmek"],
+  ["KIZLAR", "kız"],
+  ["gozler", "göz"],
 ])("finds the stem of %s in the sense %s", async (query, sense) => {
   expect(await listMatches([sense], query)).toEqual([`${sense}: turkish_stem`]);
 });

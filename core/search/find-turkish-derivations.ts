@@ -25,13 +25,27 @@ export async function findTurkishDerivations(
 
 /** Returns the entries whose equivalent is the stem of `query` (evler → ev, geldi → gelmek), as spelled first. */
 async function findStemMatches(pack: SqlReader, query: WordForm): Promise<SearchResult[]> {
-  const stem = stemmer(query.spelling);
-  if (stem === query.spelling) {
+  const stem = findStem(query.spelling);
+  if (stem === null) {
     return [];
   }
   const keys = DICTIONARY_FORM_ENDINGS.map((ending) => normalizeText(stem) + ending);
   const matches = await findEntriesByKeys(pack, keys, "tr_zza", { matchKind: "derived", derivation: "turkish_stem" });
   return sortBy(matches, (match) => !toSpelling(match.matchedText).includes(stem));
+}
+
+/** The stemmer requires vowel harmony, which is lost in capitals (KIZLAR) and without diacritics (gozler). */
+function findStem(spelling: string): string | null {
+  const harmonizedSpelling = spelling.includes("e")
+    ? spelling.replaceAll("o", "ö").replaceAll("u", "ü")
+    : spelling.replaceAll("i", "ı");
+  for (const candidate of new Set([spelling, harmonizedSpelling])) {
+    const stem = stemmer(candidate);
+    if (stem !== candidate) {
+      return stem;
+    }
+  }
+  return null;
 }
 
 /** Returns the entries with `query` as a whole word inside a sense: the spelling as typed first, then the shortest. */

@@ -1,5 +1,5 @@
 import { createEntry, openTestPack } from "@/dev/testing/test-pack";
-import { countDirectMatches, searchEntries } from "./search-entries";
+import { countMatches, searchEntries } from "./search-entries";
 
 async function listMatches(entries, query, direction = "zza_tr") {
   const results = await searchEntries(openTestPack({ entries }), query, direction);
@@ -150,7 +150,7 @@ describe("Turkish senses", () => {
 test("counts the exact matches and all the rows of the other direction", async () => {
   const entries = [createEntry("pird", "köprü"), createEntry("a", "köprücük"), createEntry("b", "taş köprü")];
 
-  expect(await countDirectMatches(openTestPack({ entries }), "köprü", "tr_zza")).toEqual({
+  expect(await countMatches(openTestPack({ entries }), "köprü", "tr_zza")).toEqual({
     exactCount: 1,
     resultCount: 3,
   });

@@ -38,11 +38,7 @@ export async function searchEntries(
 }
 
 /** Counts the rows that `searchEntries` returns, for the offer to switch to `direction`. */
-export async function countDirectMatches(
-  pack: SqlReader,
-  query: string,
-  direction: SearchDirection,
-): Promise<MatchCounts> {
+export async function countMatches(pack: SqlReader, query: string, direction: SearchDirection): Promise<MatchCounts> {
   const results = await searchEntries(pack, query, direction);
   return { exactCount: results.filter(isExactMatch).length, resultCount: results.length };
 }

@@ -1,4 +1,4 @@
-import { countDirectMatches, searchEntries } from "@/core/search/search-entries";
+import { countMatches, searchEntries } from "@/core/search/search-entries";
 import type { SearchDirection, SearchResult } from "@/core/search/search-types";
 import type { SqlReader } from "@/core/sql-database";
 import { toLowerCaseText } from "@/core/text/alphabet";
@@ -22,7 +22,7 @@ export async function runSearch(pack: SqlReader, query: string, direction: Searc
   if (exactMatches.some((match) => toLowerCaseText(match.matchedText).includes(toLowerCaseText(query)))) {
     return outcome;
   }
-  const opposite = await countDirectMatches(pack, query, OPPOSITE_DIRECTIONS[direction]);
+  const opposite = await countMatches(pack, query, OPPOSITE_DIRECTIONS[direction]);
   const isSwitchUseful = opposite.exactCount > 0 || results.length === 0;
   return isSwitchUseful ? { ...outcome, oppositeResultCount: opposite.resultCount } : outcome;
 }
