@@ -10,6 +10,8 @@ export interface UserDatabase extends SqlExecutor {
 
 /** Applies the pending `migrations`, then serializes access so that no statement joins another caller's transaction. */
 export async function prepareUserDatabase(connection: SqlDatabase, migrations: string[]): Promise<UserDatabase> {
+  // A write-ahead log needs one disk sync per commit, where the default journal needs several.
+  await connection.execAsync("PRAGMA journal_mode = WAL");
   await applyMigrations(connection, migrations);
   const enqueue = createSerialQueue();
   return {
