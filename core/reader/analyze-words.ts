@@ -8,8 +8,10 @@ import type { SqlReader } from "@/core/sql-database";
 import type { WordAnalysis, WordStatus } from "./text-segment";
 
 const MAX_ENTRY_COUNT = 8;
-/** A longer run of letters is no word, and the number and length of its respellings would both grow with it. */
-const MAX_WORD_LENGTH = 40;
+/** Fits a 60-letter headword with its affixes. */
+const MAX_WORD_LENGTH = 80;
+/** The number and the length of a word's respellings both grow with its length. */
+const MAX_RESPELLED_LENGTH = 40;
 
 interface Candidate {
   text: string;
@@ -27,7 +29,7 @@ export async function analyzeWords(
 
   // Search combines several dialect rules. A mark claims more than a search result does, so it allows only one.
   const respelledCandidates = wordCandidates
-    .filter(({ text }) => !analyses.has(text))
+    .filter(({ text }) => !analyses.has(text) && text.length <= MAX_RESPELLED_LENGTH)
     .map(({ text, lookups }) => ({ text, lookups: lookups.flatMap(respellLookup) }));
   return new Map([...analyses, ...(await findAnalyses(pack, respelledCandidates))]);
 }

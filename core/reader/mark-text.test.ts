@@ -104,6 +104,13 @@ test("refuses more than 5,000 characters", async () => {
   await expect(markText(pack, "a".repeat(5001))).rejects.toMatchObject({ code: "text_too_long" });
 });
 
+test("finds a 60-letter headword", async () => {
+  const headword = "deneme".repeat(10);
+  const longWordPack = openTestPack({ entries: [createEntry(headword, "deneme")] });
+
+  expect(await markText(longWordPack, headword)).toMatchObject([{ status: "exact" }]);
+});
+
 test("marks 5,000 letters without a space as one unknown word", async () => {
   expect(await listWords("ne".repeat(2500))).toMatchObject([{ status: "unknown" }]);
 });
