@@ -32,6 +32,11 @@ body,
   scrollbar-width: none;
 }
 
+/* On a phone, text can shrink below the width of its longest word, which then wraps. */
+:where([dir]) {
+  min-width: 0;
+}
+
 /* A multiline input grows with its text on a phone. */
 textarea {
   field-sizing: content;

@@ -56,7 +56,7 @@ test("copies the log with the newest line first", async () => {
   logEvent("older event");
   logEvent("newer event");
 
-  await pressControl("Local log");
+  await pressControl("Error log");
   await pressControl("Copy the log");
 
   expect(setStringAsync).toHaveBeenCalledWith(expect.stringMatching(/newer event\n.* older event/));

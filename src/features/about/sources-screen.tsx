@@ -3,11 +3,12 @@ import { useTranslation } from "react-i18next";
 import { FlatList, StyleSheet } from "react-native";
 import { listSources } from "@/core/pack/entry-queries";
 import { AppText } from "@/src/lib/components/app-text";
+import { RowGroup } from "@/src/lib/components/card";
 import { EmptyState } from "@/src/lib/components/empty-state";
 import { StackHeader } from "@/src/lib/components/header";
+import { IconTile } from "@/src/lib/components/icon-tile";
 import { ListRow } from "@/src/lib/components/list-row";
 import { Screen } from "@/src/lib/components/screen";
-import { Separator } from "@/src/lib/components/separator";
 import { usePackInfo, usePackQuery } from "@/src/lib/hooks/use-pack";
 import { formatDate } from "@/src/lib/i18n/format";
 import { SCREEN_MARGIN } from "@/src/lib/theme/theme";
@@ -16,7 +17,7 @@ export function SourcesScreen(): ReactNode {
   const { t } = useTranslation();
   const sources = usePackQuery(["sources"], listSources);
   return (
-    <Screen background="surface" header={<StackHeader title={t("about.sources.title")} />}>
+    <Screen header={<StackHeader title={t("about.sources.title")} />}>
       {sources?.length === 0 ? (
         <EmptyState icon="bookshelf" title={t("about.sources.emptyTitle")} message={t("about.sources.emptyMessage")} />
       ) : (
@@ -24,9 +25,15 @@ export function SourcesScreen(): ReactNode {
           data={sources}
           keyExtractor={(source) => source.name}
           ListHeaderComponent={PackSummary}
-          ItemSeparatorComponent={Separator}
+          contentContainerStyle={styles.list}
           renderItem={({ item }) => (
-            <ListRow title={item.name} subtitle={t("about.sources.entryCount", { count: item.entryCount })} />
+            <RowGroup>
+              <ListRow
+                leading={<IconTile icon="bookshelf" />}
+                title={item.name}
+                subtitle={t("about.sources.entryCount", { count: item.entryCount })}
+              />
+            </RowGroup>
           )}
         />
       )}
@@ -39,7 +46,7 @@ function PackSummary(): ReactNode {
   const packInfo = usePackInfo();
   return (
     packInfo !== null && (
-      <AppText variant="secondary" color="textMuted" style={styles.summary}>
+      <AppText variant="secondary" color="textMuted">
         {t("about.sources.summary", { version: packInfo.version, date: formatDate(packInfo.publishedAt) })}
       </AppText>
     )
@@ -47,5 +54,5 @@ function PackSummary(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  summary: { paddingHorizontal: SCREEN_MARGIN, paddingVertical: 8 },
+  list: { gap: 12, paddingHorizontal: SCREEN_MARGIN, paddingBottom: SCREEN_MARGIN },
 });

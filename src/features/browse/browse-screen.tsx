@@ -7,10 +7,8 @@ import { AppText } from "@/src/lib/components/app-text";
 import { Button } from "@/src/lib/components/button";
 import { EmptyState } from "@/src/lib/components/empty-state";
 import { StackHeader } from "@/src/lib/components/header";
-import { ListRow } from "@/src/lib/components/list-row";
 import { Screen } from "@/src/lib/components/screen";
 import { SegmentedControl } from "@/src/lib/components/segmented-control";
-import { Separator } from "@/src/lib/components/separator";
 import { Touchable } from "@/src/lib/components/touchable";
 import { usePackQuery } from "@/src/lib/hooks/use-pack";
 import { formatNumber } from "@/src/lib/i18n/format";
@@ -43,15 +41,15 @@ function LetterGrid({ letters }: { letters: BrowseGroup[] }): ReactNode {
   const { t } = useTranslation();
   const palette = usePalette();
   return (
-    <ScrollView contentContainerStyle={styles.grid}>
+    <ScrollView contentContainerStyle={[styles.grid, styles.letterGrid]}>
       {letters.map((letter) => (
-        <View key={letter.name} style={styles.cell}>
+        <View key={letter.name} style={styles.letterCell}>
           <Touchable
             aria-label={`${letter.name}, ${t("common.wordCount", { count: letter.entryCount })}`}
             onPress={() => openGroup(letter)}
-            style={[styles.tile, { backgroundColor: palette.surface }]}
+            style={[styles.letterTile, { backgroundColor: palette.surface }]}
           >
-            <AppText variant="zazakiTitle" color="accent">
+            <AppText variant="zazakiTitle" color="accent" maxFontSizeMultiplier={1.5}>
               {letter.name}
             </AppText>
             <AppText variant="caption" color="textMuted" maxFontSizeMultiplier={1.3}>
@@ -78,16 +76,19 @@ function TagList({ tags, onShowLetters }: { tags: BrowseGroup[]; onShowLetters: 
     <FlatList
       data={tags}
       keyExtractor={(tag) => tag.name}
-      initialNumToRender={16}
-      ItemSeparatorComponent={Separator}
-      contentContainerStyle={{ backgroundColor: palette.surface }}
+      numColumns={2}
+      contentContainerStyle={styles.grid}
       renderItem={({ item: tag }) => (
-        <ListRow
-          hasChevron
-          title={tag.name}
-          value={t("common.wordCount", { count: tag.entryCount })}
-          onPress={() => openGroup(tag)}
-        />
+        <View style={styles.tagCell}>
+          <Touchable onPress={() => openGroup(tag)} style={[styles.tagTile, { backgroundColor: palette.surface }]}>
+            <AppText variant="bodyStrong" color="accent" maxFontSizeMultiplier={1.4}>
+              {tag.name}
+            </AppText>
+            <AppText variant="secondary" color="textMuted" maxFontSizeMultiplier={1.4}>
+              {t("common.wordCount", { count: tag.entryCount })}
+            </AppText>
+          </Touchable>
+        </View>
       )}
     />
   );
@@ -99,7 +100,10 @@ function openGroup({ kind, name }: BrowseGroup): void {
 
 const styles = StyleSheet.create({
   control: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: 12 },
-  grid: { flexDirection: "row", flexWrap: "wrap", paddingHorizontal: SCREEN_MARGIN - 4, paddingBottom: 12 },
-  cell: { width: "20%", padding: 4 },
-  tile: { alignItems: "center", paddingVertical: 12, borderRadius: RADIUS.card },
+  grid: { paddingHorizontal: SCREEN_MARGIN - 4, paddingBottom: 12 },
+  letterGrid: { flexDirection: "row", flexWrap: "wrap" },
+  letterCell: { width: "20%", padding: 4 },
+  letterTile: { alignItems: "center", paddingVertical: 12, borderRadius: RADIUS.card },
+  tagCell: { width: "50%", padding: 4 },
+  tagTile: { flexGrow: 1, gap: 2, padding: 16, paddingRight: 8, borderRadius: RADIUS.card },
 });

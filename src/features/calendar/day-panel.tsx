@@ -27,7 +27,7 @@ export function DayPanel({ calendar, date, occurrences }: DayPanelProps): ReactN
           {formatZazakiDate(date, calendar)}
         </AppText>
         <AppText variant="secondary" color="textMuted">
-          {formatDate(date, "d MMMM, EEEE")}
+          {formatDate(date, t("format.dateWithWeekday"))}
         </AppText>
       </View>
       {occurrences.length === 0 && <AppText color="textMuted">{t("calendar.emptyDay")}</AppText>}

@@ -71,7 +71,7 @@ function ArchiveRow({ word, today }: { word: WithEntry<DailyWord>; today: LocalD
           type: "unspecified",
           gender: "none",
           audioId: null,
-          firstSense: t("dailyWord.entryRemoved"),
+          firstSense: t("notes.removed.entry"),
         }
       }
       badge={

@@ -87,13 +87,13 @@ function ContributionActions({ entryId }: { entryId: string }): ReactNode {
         <Button
           {...buttonProps}
           icon="pencil-outline"
-          label={t("entry.suggestCorrection")}
+          label={t("contribute.formTitle.correction")}
           onPress={() => openContributionForm({ kind: "correction", entryId })}
         />
         <Button
           {...buttonProps}
           icon="microphone-outline"
-          label={t("entry.sendPronunciation")}
+          label={t("contribute.formTitle.pronunciation")}
           onPress={() => openContributionForm({ kind: "pronunciation", entryId })}
         />
       </View>

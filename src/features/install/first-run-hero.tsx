@@ -22,7 +22,7 @@ export function FirstRunHero(): ReactNode {
       <AppText role="heading" variant="headword" color="onBrand" maxFontSizeMultiplier={1.4} style={styles.name}>
         {t("common.appName")}
       </AppText>
-      <AppText variant="bodyLarge" color="onBrand" align="center">
+      <AppText variant="bodyLarge" color="onBrand" align="center" maxFontSizeMultiplier={1.2}>
         {t("common.appSubtitle")}
       </AppText>
     </View>

@@ -71,7 +71,7 @@ function FirstRunLayout({ failureCause, children }: PropsWithChildren<{ failureC
       <FirstRunHero />
       <View style={[styles.panel, { marginBottom: useSafeAreaInsets().bottom }]}>
         <View style={styles.introduction}>
-          <AppText role="heading" variant="title">
+          <AppText role="heading" variant="title" maxFontSizeMultiplier={1.4}>
             {needsConnection ? t("firstRun.connectOnce") : t(`firstRun.${reason}.title`)}
           </AppText>
           {failureCause === undefined && <AppText color="textMuted">{t(`firstRun.${reason}.message`)}</AppText>}

@@ -32,7 +32,7 @@ export function NoteCard({ note, today, onDelete }: NoteCardProps): ReactNode {
             <Chip tone="warning" label={t(`notes.removed.${type}`)} />
           ) : (
             <AppText variant="secondary" color="textMuted" numberOfLines={1} style={styles.title}>
-              {type === "entry" ? subtitle : t("notes.guide")}
+              {type === "entry" ? subtitle : t("learn.guide.title")}
             </AppText>
           )}
         </View>

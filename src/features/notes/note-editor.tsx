@@ -26,7 +26,7 @@ export function NoteEditor({ target, autoFocus }: { target: NoteTarget; autoFocu
   const statusParts = [
     ...(text.length < MIN_LENGTH_WITH_COUNTER
       ? []
-      : [t("notes.length", { length: text.length, maxLength: MAX_NOTE_LENGTH })]),
+      : [t("common.characterCount", { length: text.length, maxLength: MAX_NOTE_LENGTH })]),
     ...(isEmpty || hasFailed ? [] : [t(`notes.${status}`)]),
   ];
   return (

@@ -1,7 +1,8 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import type { EntrySummary } from "@/core/lexicon/entry";
-import { ListRow } from "@/src/lib/components/list-row";
+import { EntryRow } from "@/src/features/entry/entry-row";
+import { RowGroup } from "@/src/lib/components/card";
 import { SectionHeader } from "@/src/lib/components/section-header";
 import { RADIUS, usePalette } from "@/src/lib/theme/theme";
 
@@ -22,21 +23,17 @@ export function CandidateList({ title, entries, onSelect }: CandidateListProps):
   return (
     <>
       <SectionHeader title={title} />
-      <View style={[styles.list, { backgroundColor: palette.background }]}>
-        {entries.slice(0, MAX_CANDIDATE_COUNT).map((entry) => (
-          <ListRow
-            key={entry.id}
-            title={entry.headword}
-            titleVariant="listHeadword"
-            value={entry.firstSense}
-            onPress={() => onSelect(entry)}
-          />
-        ))}
+      <View style={[styles.frame, { borderColor: palette.border }]}>
+        <RowGroup>
+          {entries.slice(0, MAX_CANDIDATE_COUNT).map((entry) => (
+            <EntryRow key={entry.id} entry={entry} onPress={() => onSelect(entry)} />
+          ))}
+        </RowGroup>
       </View>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  list: { borderRadius: RADIUS.card, overflow: "hidden" },
+  frame: { borderWidth: 1, borderRadius: RADIUS.card },
 });

@@ -12,7 +12,6 @@ import { StackHeader } from "@/src/lib/components/header";
 import { FooterBar, Screen } from "@/src/lib/components/screen";
 import { SpecialLetterRow } from "@/src/lib/components/special-letter-row";
 import { useDictionaryInput } from "@/src/lib/hooks/use-dictionary-input";
-import { formatNumber } from "@/src/lib/i18n/format";
 import { showFailure, showSnackbar } from "@/src/lib/snackbar-store";
 import { SCREEN_MARGIN } from "@/src/lib/theme/theme";
 import { TEXT_VARIANTS } from "@/src/lib/theme/typography";
@@ -81,8 +80,8 @@ export function ReaderEditor({ text, onChangeText, onRead }: ReaderEditorProps):
           ) : (
             <TextButton label={t("reader.clear")} onPress={clearText} />
           )}
-          <AppText variant="secondary" color={isTooLong ? "error" : "textMuted"}>
-            {formatNumber(text.length)} / {formatNumber(MAX_READER_TEXT_LENGTH)}
+          <AppText variant="secondary" color={isTooLong ? "error" : "textMuted"} style={styles.counter}>
+            {t("common.characterCount", { length: text.length, maxLength: MAX_READER_TEXT_LENGTH })}
           </AppText>
         </View>
       </Card>
@@ -97,8 +96,8 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     flexWrap: "wrap",
     alignItems: "center",
-    justifyContent: "space-between",
     paddingLeft: 4,
     paddingRight: 16,
   },
+  counter: { marginLeft: "auto" },
 });

@@ -28,7 +28,7 @@ export function SettingsScreen(): ReactNode {
       </RowGroup>
       <SectionHeader title={t("settings.sections.app")} />
       <RowGroup>
-        <LinkRow icon="email-outline" title={t("settings.contact")} href="/contribution/contact" />
+        <LinkRow icon="message-text-outline" title={t("contribute.formTitle.contact")} href="/contribution/contact" />
         <LinkRow icon="information-outline" title={t("about.title")} href="/about" />
       </RowGroup>
     </ScrollScreen>

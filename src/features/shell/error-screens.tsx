@@ -1,9 +1,10 @@
 import { setStringAsync } from "expo-clipboard";
 import type { ErrorBoundaryProps } from "expo-router";
 import { hide } from "expo-splash-screen";
-import { type ReactNode, useEffect, useState } from "react";
+import { type PropsWithChildren, type ReactNode, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Button } from "@/src/lib/components/button";
+import { openContributionForm } from "@/src/features/contribute/open-contribution-form";
+import { Button, TextButton } from "@/src/lib/components/button";
 import { EmptyState } from "@/src/lib/components/empty-state";
 import { StackHeader } from "@/src/lib/components/header";
 import { Screen } from "@/src/lib/components/screen";
@@ -11,9 +12,15 @@ import { logError, readLogLines } from "@/src/lib/log";
 
 /** Replaces a route that threw. The other routes keep working. */
 export function RouteErrorScreen(props: ErrorBoundaryProps): ReactNode {
+  const { t } = useTranslation();
   return (
     <Screen header={<StackHeader />}>
-      <ErrorState {...props} />
+      <ErrorState {...props}>
+        <TextButton
+          label={t("contribute.formTitle.contact")}
+          onPress={() => openContributionForm({ kind: "contact" })}
+        />
+      </ErrorState>
     </Screen>
   );
 }
@@ -28,7 +35,7 @@ export function LaunchErrorScreen(props: ErrorBoundaryProps): ReactNode {
   );
 }
 
-function ErrorState({ error, retry }: ErrorBoundaryProps): ReactNode {
+function ErrorState({ error, retry, children }: PropsWithChildren<ErrorBoundaryProps>): ReactNode {
   const { t } = useTranslation();
   const [isLogCopied, setIsLogCopied] = useState(false);
   useEffect(() => logError(error), [error]);
@@ -47,6 +54,7 @@ function ErrorState({ error, retry }: ErrorBoundaryProps): ReactNode {
         label={t(isLogCopied ? "error.logCopied" : "error.copyLog")}
         onPress={() => void copyLog().catch(logError)}
       />
+      {children}
     </EmptyState>
   );
 }

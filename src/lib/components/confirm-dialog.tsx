@@ -67,5 +67,5 @@ const styles = StyleSheet.create({
     borderWidth: StyleSheet.hairlineWidth,
   },
   actions: { flexDirection: "row", flexWrap: "wrap", gap: 8, marginTop: 8 },
-  action: { flexGrow: 1, maxWidth: "100%" },
+  action: { flexGrow: 1, minWidth: "47%", maxWidth: "100%" },
 });

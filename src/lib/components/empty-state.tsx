@@ -1,9 +1,12 @@
-import type { PropsWithChildren, ReactNode } from "react";
+import { type PropsWithChildren, type ReactNode, useState } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import Svg, { Circle, G, Path } from "react-native-svg";
 import { usePalette } from "@/src/lib/theme/theme";
 import { AppText } from "./app-text";
 import { Icon, type IconName } from "./icon";
+
+// In less space, such as above the keyboard of a small phone, the illustration would push the buttons out of view.
+const MIN_ILLUSTRATED_HEIGHT = 360;
 
 interface EmptyStateProps extends PropsWithChildren {
   icon: IconName;
@@ -13,9 +16,14 @@ interface EmptyStateProps extends PropsWithChildren {
 
 /** Fills a screen that has nothing to list. `children` are the buttons for the next action. */
 export function EmptyState({ icon, title, message, children }: EmptyStateProps): ReactNode {
+  const [hasIllustration, setHasIllustration] = useState(true);
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-      <Illustration icon={icon} />
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+      onLayout={(event) => setHasIllustration(event.nativeEvent.layout.height >= MIN_ILLUSTRATED_HEIGHT)}
+    >
+      {hasIllustration && <Illustration icon={icon} />}
       <AppText role="heading" variant="heading" align="center" style={styles.text}>
         {title}
       </AppText>

@@ -33,7 +33,7 @@ export function StackHeader({ title, children }: PropsWithChildren<{ title?: str
       <IconButton icon="arrow-left" color="text" label={t("common.back")} onPress={navigateBack} />
       <View style={[styles.title, styles.stackTitle]}>
         {title !== undefined && (
-          <AppText role="heading" variant="heading" maxFontSizeMultiplier={1.5} numberOfLines={2}>
+          <AppText role="heading" variant="heading" maxFontSizeMultiplier={1.3} numberOfLines={2}>
             {title}
           </AppText>
         )}

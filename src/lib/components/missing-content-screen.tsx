@@ -13,7 +13,7 @@ export function MissingContentScreen({ content, icon }: { content: "calendar" | 
   return (
     <Screen header={<StackHeader title={t(`learn.${content}.title`)} />}>
       <EmptyState icon={icon} title={t(`missingContent.${content}`)} message={t("missingContent.message")}>
-        <Button variant="tonal" label={t("missingContent.openSettings")} onPress={() => router.push("/settings")} />
+        <Button variant="tonal" label={t("common.openSettings")} onPress={() => router.push("/settings")} />
       </EmptyState>
     </Screen>
   );

@@ -54,6 +54,7 @@ export function SearchPill({
           placeholder={placeholder}
           autoFocus={autoFocus}
           enterKeyHint="search"
+          maxFontSizeMultiplier={1.5}
           maxLength={MAX_QUERY_LENGTH}
           onSubmitEditing={onSubmit}
           style={styles.input}

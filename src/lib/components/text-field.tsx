@@ -10,20 +10,22 @@ interface TextFieldProps extends AppTextInputProps {
   label: string;
   icon?: IconName;
   error?: string;
-  /** Text in the lower corner of the frame, such as a character count. */
+  /** The character count. It ends the label's line, so that the frame keeps its height when the count appears. */
+  counter?: string;
+  /** Text in the lower corner of the frame, such as the save status. */
   status?: string;
 }
 
 /** A labelled, framed input with its error below it. */
 export function TextField(props: TextFieldProps): ReactNode {
-  const { label, icon, error, status, style, onFocus, onBlur, ...inputProps } = props;
+  const { label, icon, error, counter, status, style, onFocus, onBlur, ...inputProps } = props;
   const palette = usePalette();
   const [isFocused, setIsFocused] = useState(false);
   const validBorderColor = isFocused ? palette.accent : palette.border;
   const borderColor = error === undefined ? validBorderColor : palette.error;
   return (
     <View style={styles.field}>
-      <SectionHeader title={label} />
+      <SectionHeader title={label} detail={counter} />
       <View style={[styles.frame, { borderColor, backgroundColor: palette.surface }]}>
         {icon !== undefined && (
           <View style={styles.icon}>

@@ -12,10 +12,11 @@ export function formatNumber(value: number): string {
   return i18n.t("format.number", { value });
 }
 
+/** A no-break space keeps the number and its unit on one line. */
 export function formatBytes(byteCount: number): string {
   return byteCount < BYTES_PER_MEGABYTE
-    ? `${formatNumber(Math.ceil(byteCount / BYTES_PER_KILOBYTE))} kB`
-    : `${formatNumber(byteCount / BYTES_PER_MEGABYTE)} MB`;
+    ? `${formatNumber(Math.ceil(byteCount / BYTES_PER_KILOBYTE))}\u00a0kB`
+    : `${formatNumber(byteCount / BYTES_PER_MEGABYTE)}\u00a0MB`;
 }
 
 /** Formats `date` with a date-fns `pattern`, in the interface language. */

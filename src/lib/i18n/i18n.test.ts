@@ -42,7 +42,7 @@ test("selects plural forms without Intl.PluralRules, which Hermes lacks", () => 
 test("formats a size with the Turkish decimal comma", () => {
   applyLanguageSetting("tr");
 
-  expect(formatBytes(18_400_000)).toBe("18,4 MB");
+  expect(formatBytes(18_400_000)).toBe("18,4\u00a0MB");
 });
 
 test.each([

@@ -1,10 +1,9 @@
 import { router } from "expo-router";
-import compact from "lodash/compact";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList, Keyboard, StyleSheet, View } from "react-native";
 import type { SearchDirection } from "@/core/search/search-types";
-import { formatGrammar } from "@/src/features/entry/format-grammar";
+import { EntryRow } from "@/src/features/entry/entry-row";
 import { SearchDock } from "@/src/features/search/search-dock";
 import { OPPOSITE_DIRECTIONS, type SearchOutcome } from "@/src/features/search/run-search";
 import { useSearch } from "@/src/features/search/use-search";
@@ -12,11 +11,10 @@ import { Button } from "@/src/lib/components/button";
 import { Chip } from "@/src/lib/components/chip";
 import { EmptyState } from "@/src/lib/components/empty-state";
 import { StackHeader } from "@/src/lib/components/header";
-import { ListRow } from "@/src/lib/components/list-row";
 import { Screen } from "@/src/lib/components/screen";
 import { SectionHeader } from "@/src/lib/components/section-header";
 import { Separator } from "@/src/lib/components/separator";
-import { SCREEN_MARGIN, usePalette } from "@/src/lib/theme/theme";
+import { SCREEN_MARGIN } from "@/src/lib/theme/theme";
 
 interface EntryPickerProps {
   kind: "correction" | "pronunciation";
@@ -64,7 +62,6 @@ interface PickerResultsProps extends EntryPickerProps {
 
 function PickerResults({ kind, outcome, onSwitchDirection }: PickerResultsProps): ReactNode {
   const { t } = useTranslation();
-  const palette = usePalette();
   const { results, direction, oppositeResultCount } = outcome;
   const switchLabel = t(`search.switchTo.${OPPOSITE_DIRECTIONS[direction]}`, { count: oppositeResultCount });
   const switchButton = oppositeResultCount > 0 && (
@@ -94,19 +91,14 @@ function PickerResults({ kind, outcome, onSwitchDirection }: PickerResultsProps)
       }
       ItemSeparatorComponent={Separator}
       renderItem={({ item }) => (
-        <View style={{ backgroundColor: palette.surface }}>
-          <ListRow
-            hasChevron
-            title={item.headword}
-            titleVariant="listHeadword"
-            subtitle={compact([item.firstSense, formatGrammar(item, t)]).join(" · ")}
-            trailing={
-              kind === "pronunciation" &&
-              item.audioId === null && <Chip label={t("contribute.picker.needsRecording")} />
-            }
-            onPress={() => router.setParams({ entryId: item.id })}
-          />
-        </View>
+        <EntryRow
+          entry={item}
+          badge={
+            kind === "pronunciation" &&
+            item.audioId === null && <Chip tone="neutral" label={t("contribute.picker.needsRecording")} />
+          }
+          onPress={() => router.setParams({ entryId: item.id })}
+        />
       )}
     />
   );

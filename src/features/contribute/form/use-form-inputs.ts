@@ -10,7 +10,7 @@ import type { FormValues, TextFieldName } from "./form-values";
 import type { ContributionFormState } from "./use-contribution-form";
 
 type Control = ContributionFormState["control"];
-type InputProps = AppTextInputProps & { error?: string; status?: string };
+type InputProps = AppTextInputProps & { error?: string; counter?: string };
 
 /** The `TextField` props of each field, apart from its label. */
 export type FormInputs = Record<TextFieldName, InputProps>;
@@ -62,7 +62,7 @@ function usePlainField(control: Control, name: TextFieldName): PlainInputProps {
     ref: field.ref,
     value: field.value,
     onChangeText: field.onChange,
-    status: length === 0 ? undefined : t("contribute.characterCount", { length, maxLength }),
+    counter: length === 0 ? undefined : t("common.characterCount", { length, maxLength }),
     error: fieldState.invalid ? t(`contribute.fieldIssue.${issueCode}`, { maxLength }) : undefined,
   };
 }

@@ -31,7 +31,7 @@ export function GameLoader<Content>({ game, load, children }: GameLoaderProps<Co
     <Screen header={<StackHeader title={t(`games.${game}.title`)} />}>
       {content === null && (
         <EmptyState icon="puzzle-outline" title={t("games.tooFewWords.title")} message={t("games.tooFewWords.message")}>
-          <Button variant="tonal" icon="cog" label={t("common.settings")} onPress={() => router.replace("/settings")} />
+          <Button variant="tonal" label={t("common.openSettings")} onPress={() => router.replace("/settings")} />
         </EmptyState>
       )}
     </Screen>

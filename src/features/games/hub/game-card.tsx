@@ -30,7 +30,9 @@ export function GameCard({ game, bestScore, badge }: GameCardProps): ReactNode {
     >
       <GameIllustration game={game} size={isCompact ? 64 : 76} />
       <View style={styles.texts}>
-        <AppText variant="heading">{t(`games.${game}.title`)}</AppText>
+        <AppText variant="heading" maxFontSizeMultiplier={1.6}>
+          {t(`games.${game}.title`)}
+        </AppText>
         <AppText variant="secondary" color="textMuted">
           {t(`games.${game}.subtitle`)}
         </AppText>
