@@ -1,12 +1,8 @@
 import type { Page } from "@playwright/test";
 import { DAILY_CONTRIBUTION_LIMIT } from "@/core/api/contribution";
-import { getEntryRow, installDictionary } from "@/e2e/support/app-actions";
+import { getEntryRow, installDictionary, pressButton } from "@/e2e/support/app-actions";
 import { expect, test } from "@/e2e/support/app-fixtures";
 import { captureScreen } from "@/e2e/support/capture-screen";
-
-async function pressButton(page: Page, name: string | RegExp) {
-  await page.getByRole("button", { name, exact: true }).click();
-}
 
 async function submitWord(page: Page, tileName: string, headword: string) {
   await pressButton(page, tileName);
@@ -57,13 +53,13 @@ test("entry picker and recorder", async ({ page, context }) => {
   await pressButton(page, /^dewe /);
 
   await context.grantPermissions([]);
-  await pressButton(page, "Kaydet");
+  await pressButton(page, "Kayda başla");
   await expect(page.getByText("mikrofon izni gerekiyor")).toBeVisible();
   await captureScreen(page, "contribute-recorder-denied");
 
   await context.grantPermissions(["microphone"]);
   await context.setOffline(true);
-  await pressButton(page, "Kaydet");
+  await pressButton(page, "Kayda başla");
   await expect(page.getByRole("button", { name: "Kaydı durdur" })).toBeVisible();
   await captureScreen(page, "contribute-recorder-recording");
   await expect(page.getByRole("button", { name: "Kaydı dinle" })).toBeVisible();
@@ -96,7 +92,7 @@ test("submissions in every status, and their deletion", async ({ page, context }
   await pressButton(page, "Kaldır");
 
   await pressButton(page, "Ayarlar");
-  await pressButton(page, "Gönderdiğim verileri sil");
+  await pressButton(page, "Gönderdiklerimi sil");
   await captureScreen(page, "contribute-deletion");
   await pressButton(page, "Sil");
   await expect(page.getByText("Silme isteğin alındı")).toBeVisible();

@@ -1,5 +1,5 @@
 import type { Page } from "@playwright/test";
-import { installDictionary, openEntry } from "@/e2e/support/app-actions";
+import { installDictionary, openEntry, pressButton } from "@/e2e/support/app-actions";
 import { expect, test } from "@/e2e/support/app-fixtures";
 import { captureScreen } from "@/e2e/support/capture-screen";
 
@@ -19,10 +19,6 @@ async function serveStallingRelease(page: Page) {
       await route.fulfill({ status: 206, body: Buffer.alloc(RANGE_BYTES) });
     }
   });
-}
-
-function pressButton(page: Page, name: RegExp) {
-  return page.getByRole("button", { name }).click();
 }
 
 async function captureState(page: Page, name: string, visibleText: string | RegExp) {

@@ -1,12 +1,12 @@
 import { subDays } from "date-fns/subDays";
 import { subSeconds } from "date-fns/subSeconds";
 import { createBackupText, createFavorite, createHistoryItem, createNote } from "@/dev/testing/test-personal-data";
-import { getEntryRow, installDictionary } from "@/e2e/support/app-actions";
+import { getEntryRow, installDictionary, pressButton } from "@/e2e/support/app-actions";
 import { expect, test } from "@/e2e/support/app-fixtures";
 import { captureScreen } from "@/e2e/support/capture-screen";
 import { chooseBackupFile, swipeRowOpen } from "@/e2e/support/saved-actions";
+import { LONG_HEADWORD } from "@/e2e/support/single-entry-fixtures";
 
-const LONG_HEADWORD = "denemekelimesi".repeat(5).slice(0, 60);
 // The starter lexicon has the ids that start with "s".
 const SAMPLE_ENTRIES = [
   ["s0386", "estare"],
@@ -37,10 +37,6 @@ const sampleData = {
     }),
   ],
 };
-
-async function pressButton(page, name) {
-  await page.getByRole("button", { name, exact: true }).click();
-}
 
 test.beforeEach(({ page }) => installDictionary(page));
 

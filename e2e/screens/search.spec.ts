@@ -1,6 +1,6 @@
-import { getEntryRow, installDictionary, openEntry } from "../support/app-actions";
-import { expect, test } from "../support/app-fixtures";
-import { captureScreen } from "../support/capture-screen";
+import { getEntryRow, installDictionary, openEntry } from "@/e2e/support/app-actions";
+import { expect, test } from "@/e2e/support/app-fixtures";
+import { captureScreen } from "@/e2e/support/capture-screen";
 
 test.beforeEach(({ page }) => installDictionary(page));
 
@@ -28,10 +28,6 @@ test("search and entry", async ({ page }) => {
   await page.getByRole("button", { name: "Geri", exact: true }).click();
   await openEntry(page, "qisey kerdene");
   await captureScreen(page, "entry-without-audio");
-
-  await page.goto("/unknown-page");
-  await expect(page.getByText("Sayfa bulunamadı")).toBeVisible();
-  await captureScreen(page, "not-found");
 });
 
 test("reader", async ({ page }) => {

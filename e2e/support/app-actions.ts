@@ -12,6 +12,10 @@ export async function installDictionary(page: Page) {
   await expect(page.getByRole("searchbox")).toBeVisible({ timeout: 60_000 });
 }
 
+export async function pressButton(page: Page, name: string | RegExp) {
+  await page.getByRole("button", { name, exact: true }).click();
+}
+
 export function getEntryRow(page: Page, headword: string) {
   return page.getByRole("button", { name: new RegExp(`^${escapeRegExp(headword)} `) }).first();
 }

@@ -1,5 +1,5 @@
 import { AxeBuilder } from "@axe-core/playwright";
-import { expect, type Page, test } from "@playwright/test";
+import { expect, type Page, test, type ViewportSize } from "@playwright/test";
 
 const COLOR_SCHEMES = ["dark", "light"] as const;
 const PHONE_VIEWPORTS = [
@@ -15,16 +15,25 @@ const TRANSITION_MS = 400;
  */
 export async function captureScreen(page: Page, name: string, viewports = PHONE_VIEWPORTS) {
   for (const colorScheme of COLOR_SCHEMES) {
-    await page.emulateMedia({ colorScheme });
-    if (test.info().project.name === "accessibility") {
-      await expectNoAxeViolations(page, `${name} (${colorScheme})`);
-      continue;
-    }
-    for (const viewport of viewports) {
-      await page.setViewportSize(viewport);
-      await page.waitForTimeout(TRANSITION_MS);
-      await page.screenshot({ path: `screenshots/${name}.${colorScheme}-${viewport.width}.png` });
-    }
+    await captureColorScheme(page, name, colorScheme, viewports);
+  }
+}
+
+/** Like `captureScreen`, in the light theme and the current viewport only. */
+export async function captureSample(page: Page, name: string) {
+  await captureColorScheme(page, name, "light", [page.viewportSize()]);
+}
+
+async function captureColorScheme(page: Page, name: string, colorScheme: "dark" | "light", viewports: ViewportSize[]) {
+  await page.emulateMedia({ colorScheme });
+  if (test.info().project.name === "accessibility") {
+    await expectNoAxeViolations(page, `${name} (${colorScheme})`);
+    return;
+  }
+  for (const viewport of viewports) {
+    await page.setViewportSize(viewport);
+    await page.waitForTimeout(TRANSITION_MS);
+    await page.screenshot({ path: `screenshots/${name}.${colorScheme}-${viewport.width}.png` });
   }
 }
 
