@@ -3,6 +3,7 @@ export const ADMIN_PATHS = {
   assets: "/admin/assets",
   signIn: "/admin/sign-in",
   signOut: "/admin/sign-out",
+  password: "/admin/password",
   review: "/admin/review",
   entries: "/admin/entries",
   guide: "/admin/guide",

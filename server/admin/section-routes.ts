@@ -4,6 +4,7 @@ import { registerCalendarRoutes } from "./calendar/calendar-routes";
 import { registerEntryActionRoutes } from "./entries/entry-action-routes";
 import { registerEntryRoutes } from "./entries/entry-routes";
 import { registerGuideRoutes } from "./guide/guide-routes";
+import { registerPasswordRoutes } from "./password/password-routes";
 import { registerReleaseRoutes } from "./releases/release-routes";
 import { registerReviewRoutes } from "./review/review-routes";
 import { registerTransferRoutes } from "./transfer/transfer-routes";
@@ -17,4 +18,5 @@ export function registerSectionRoutes(admin: FastifyInstance, options: AdminOpti
   registerCalendarRoutes(admin, options);
   registerTransferRoutes(admin, options);
   registerReleaseRoutes(admin, options);
+  registerPasswordRoutes(admin, options);
 }

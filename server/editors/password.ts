@@ -1,5 +1,7 @@
 import { randomBytes, scrypt, timingSafeEqual } from "node:crypto";
 
+export const MIN_PASSWORD_LENGTH = 12;
+
 // One of the equivalent settings that OWASP recommends; it needs 16 MiB per hash.
 const SCRYPT_OPTIONS = { N: 2 ** 14, r: 8, p: 5 };
 const SALT_SIZE_BYTES = 16;

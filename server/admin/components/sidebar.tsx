@@ -2,6 +2,7 @@ import {
   mdiBookOpenVariant,
   mdiCalendarMonthOutline,
   mdiInboxOutline,
+  mdiKeyOutline,
   mdiLogout,
   mdiPackageVariantClosed,
   mdiSpellcheck,
@@ -54,6 +55,10 @@ export function Sidebar(): ReactNode {
       <div className="account">
         <p>{editorName}</p>
         <LanguageLink />
+        <a className="menu-item" href={ADMIN_PATHS.password} aria-current={path.startsWith(ADMIN_PATHS.password)}>
+          <Icon path={mdiKeyOutline} />
+          <span>{messages.password}</span>
+        </a>
         <Form action={ADMIN_PATHS.signOut}>
           <button className="menu-item">
             <Icon path={mdiLogout} />
