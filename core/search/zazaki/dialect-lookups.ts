@@ -11,11 +11,13 @@ const MAX_LOOKUP_COUNT = 10;
 
 const applyCommonRule = createRespeller(SOUND_RULES.filter(({ cost }) => cost <= CORRESPONDENCE_COSTS.frequent));
 /** A rule that only adds a letter, such as r → rr, applies to nearly every stem and would triple the lookups. */
-const applyStemRule = createRespeller(
-  SOUND_RULES.filter(
-    ({ source, replacement, cost }) => cost === CORRESPONDENCE_COSTS.regular && !replacement.includes(source),
-  ),
+const STEM_RULES = SOUND_RULES.filter(
+  ({ source, replacement, cost }) => cost === CORRESPONDENCE_COSTS.regular && !replacement.includes(source),
 );
+const applyNominalStemRule = createRespeller(STEM_RULES);
+
+/** A verb stem is not a whole word: the infinitive rule en$ → is$ would make kena a form of kiştene. */
+const applyVerbStemRule = createRespeller(STEM_RULES.filter(({ source }) => !source.endsWith("$")));
 /** Some correspondences, such as ew/o, change the dialect key. A match may use one of them. */
 const applyKeyChangingRule = createRespeller(
   SOUND_RULES.filter(({ source, replacement }) => getDialectKey(source) !== getDialectKey(replacement)),
@@ -41,6 +43,7 @@ export async function findDialectLookups(pack: SqlReader, form: WordForm, maxCos
 
 /** Applies one correspondence to a word (roze finds roje), or to the stem of an inflected form (rojan finds roce). */
 export function respellLookup({ kind, key, spelling, isInflected, cost }: TermLookup): TermLookup[] {
+  const applyStemRule = kind === TERM_KINDS.zazaki ? applyNominalStemRule : applyVerbStemRule;
   const respellings = isInflected ? applyStemRule(key) : applyCommonRule(key);
   return respellings.map((respelling) => ({
     kind,

@@ -107,6 +107,10 @@ describe("inflected forms", () => {
     expect(await listMatches([createEntry("erdîş", "sakal")], "nêerdo")).toEqual([]);
   });
 
+  test("does not respell the end of a verb stem like an infinitive", async () => {
+    expect(await listMatches([createVerb("kiştene")], "nêkena")).toEqual([]);
+  });
+
   test("does not inflect a conjunction", async () => {
     expect(await listMatches([createEntry("eke", "eğer", { type: "conjunction" })], "ekanê")).toEqual([]);
   });
