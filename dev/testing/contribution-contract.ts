@@ -12,7 +12,7 @@ type GetContractTarget = () => { server: FastifyInstance; store: ContributionSto
 
 /** Declares the tests that the public routes must pass on every `ContributionStore`. */
 export function describeContributionContract(getTarget: GetContractTarget): void {
-  function post(url: string, body: object): Promise<LightMyRequestResponse> {
+  function postJson(url: string, body: object): Promise<LightMyRequestResponse> {
     return getTarget().server.inject({ method: "POST", url, body });
   }
 
@@ -31,14 +31,14 @@ export function describeContributionContract(getTarget: GetContractTarget): void
     test("replies with the id and the status sent", async () => {
       const contribution = createContribution();
 
-      const response = await post("/contributions", contribution);
+      const response = await postJson("/contributions", contribution);
 
       expect([response.statusCode, response.json()]).toEqual([200, { id: contribution.id, status: "sent" }]);
     });
 
     test("reports nothing but the id and the status", async () => {
       const contribution = createContribution({ message: "Annem böyle derdi." });
-      await post("/contributions", contribution);
+      await postJson("/contributions", contribution);
 
       expect((await getStatus(contribution.id)).json()).toEqual({ id: contribution.id, status: "sent" });
     });
@@ -46,7 +46,7 @@ export function describeContributionContract(getTarget: GetContractTarget): void
     test("ignores unknown and client-owned fields", async () => {
       const contribution = createContribution();
 
-      await post("/contributions", {
+      await postJson("/contributions", {
         ...contribution,
         status: "accepted",
         attempts: 3,
@@ -63,10 +63,10 @@ export function describeContributionContract(getTarget: GetContractTarget): void
     test("stores concurrent copies of one contribution once", async () => {
       const contribution = createContribution();
 
-      const responses = await Promise.all(times(10, () => post("/contributions", contribution)));
+      const responses = await Promise.all(times(10, () => postJson("/contributions", contribution)));
 
       expect(countBy(responses, "statusCode")).toEqual({ 200: 10 });
-      expect((await post("/deletion", contribution)).json()).toEqual({ deletedCount: 1 });
+      expect((await postJson("/deletion", contribution)).json()).toEqual({ deletedCount: 1 });
     });
   });
 
@@ -74,10 +74,12 @@ export function describeContributionContract(getTarget: GetContractTarget): void
     test("stores exactly 20 of 40 concurrent submissions from one device", async () => {
       const deviceId = randomUUID();
 
-      const responses = await Promise.all(times(40, () => post("/contributions", createContribution({ deviceId }))));
+      const responses = await Promise.all(
+        times(40, () => postJson("/contributions", createContribution({ deviceId }))),
+      );
 
       expect(countBy(responses, "statusCode")).toEqual({ 200: 20, 429: 20 });
-      expect((await post("/deletion", { deviceId })).json()).toEqual({ deletedCount: 20 });
+      expect((await postJson("/deletion", { deviceId })).json()).toEqual({ deletedCount: 20 });
     });
 
     test("sets Retry-After to when the oldest submission is 24 hours old", async () => {
@@ -85,7 +87,7 @@ export function describeContributionContract(getTarget: GetContractTarget): void
       await addEarlierSubmissions(contribution.deviceId, 1, 23);
       await addEarlierSubmissions(contribution.deviceId, DAILY_CONTRIBUTION_LIMIT - 1, 2);
 
-      const response = await post("/contributions", contribution);
+      const response = await postJson("/contributions", contribution);
 
       expect(response.json()).toMatchObject({ code: "daily_limit_reached" });
       expect(Math.round(Number(response.headers["retry-after"]) / 3600)).toBe(1);
@@ -95,31 +97,31 @@ export function describeContributionContract(getTarget: GetContractTarget): void
       const contribution = createContribution();
       await addEarlierSubmissions(contribution.deviceId, DAILY_CONTRIBUTION_LIMIT, 25);
 
-      expect((await post("/contributions", contribution)).statusCode).toBe(200);
+      expect((await postJson("/contributions", contribution)).statusCode).toBe(200);
     });
 
     test("does not count the submissions of other devices", async () => {
       await addEarlierSubmissions(randomUUID(), DAILY_CONTRIBUTION_LIMIT, 1);
 
-      expect((await post("/contributions", createContribution())).statusCode).toBe(200);
+      expect((await postJson("/contributions", createContribution())).statusCode).toBe(200);
     });
 
     test("returns the stored result for a repeated id after the limit is reached", async () => {
       const contribution = createContribution();
-      await post("/contributions", contribution);
+      await postJson("/contributions", contribution);
       await addEarlierSubmissions(contribution.deviceId, DAILY_CONTRIBUTION_LIMIT - 1, 1);
 
-      expect((await post("/contributions", contribution)).json()).toEqual({ id: contribution.id, status: "sent" });
+      expect((await postJson("/contributions", contribution)).json()).toEqual({ id: contribution.id, status: "sent" });
     });
   });
 
   describe("deletion", () => {
     test("removes the contributions of that device only", async () => {
       const [ownContribution, otherContribution] = [createContribution(), createContribution()];
-      await post("/contributions", ownContribution);
-      await post("/contributions", otherContribution);
+      await postJson("/contributions", ownContribution);
+      await postJson("/contributions", otherContribution);
 
-      await post("/deletion", { deviceId: ownContribution.deviceId });
+      await postJson("/deletion", { deviceId: ownContribution.deviceId });
 
       expect((await getStatus(ownContribution.id)).statusCode).toBe(404);
       expect((await getStatus(otherContribution.id)).statusCode).toBe(200);
@@ -127,16 +129,16 @@ export function describeContributionContract(getTarget: GetContractTarget): void
 
     test("confirms a repeated request", async () => {
       const deviceId = randomUUID();
-      await post("/deletion", { deviceId });
+      await postJson("/deletion", { deviceId });
 
-      expect((await post("/deletion", { deviceId })).json()).toEqual({ deletedCount: 0 });
+      expect((await postJson("/deletion", { deviceId })).json()).toEqual({ deletedCount: 0 });
     });
 
     test("refuses a submission that arrives after it", async () => {
       const contribution = createContribution();
-      await post("/deletion", { deviceId: contribution.deviceId.toUpperCase() });
+      await postJson("/deletion", { deviceId: contribution.deviceId.toUpperCase() });
 
-      const response = await post("/contributions", contribution);
+      const response = await postJson("/contributions", contribution);
 
       expect([response.statusCode, response.json()]).toMatchObject([410, { code: "device_deleted" }]);
     });
@@ -146,9 +148,9 @@ export function describeContributionContract(getTarget: GetContractTarget): void
       const contributions = times(16, () => createContribution({ deviceId }));
 
       await Promise.all([
-        ...contributions.slice(0, 8).map((contribution) => post("/contributions", contribution)),
-        post("/deletion", { deviceId }),
-        ...contributions.slice(8).map((contribution) => post("/contributions", contribution)),
+        ...contributions.slice(0, 8).map((contribution) => postJson("/contributions", contribution)),
+        postJson("/deletion", { deviceId }),
+        ...contributions.slice(8).map((contribution) => postJson("/contributions", contribution)),
       ]);
 
       const responses = await Promise.all(contributions.map(({ id }) => getStatus(id)));

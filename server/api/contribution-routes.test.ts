@@ -17,12 +17,12 @@ function createM4aBytes(sizeBytes = 100) {
   return Buffer.alloc(sizeBytes, "\0\0\0\0ftypM4A ");
 }
 
-function submit(body, headers = {}) {
+function submitContribution(body, headers = {}) {
   return server.inject({ method: "POST", url: "/contributions", body, headers });
 }
 
 async function getRefusal(body, headers = {}) {
-  const response = await submit(body, headers);
+  const response = await submitContribution(body, headers);
   return { statusCode: response.statusCode, ...errorReplySchema.parse(response.json()) };
 }
 
@@ -70,7 +70,7 @@ describe("a multipart body", () => {
   test("is accepted with a recording of the maximum size", async () => {
     const body = createMultipartBody(createContribution(), createM4aBytes(RECORDING_LIMITS.maxSizeBytes));
 
-    expect((await submit(body)).statusCode).toBe(200);
+    expect((await submitContribution(body)).statusCode).toBe(200);
   });
 
   test("is accepted with the recording before the contribution", async () => {
@@ -78,7 +78,7 @@ describe("a multipart body", () => {
     body.set("audio", new File([createM4aBytes()], "recording.m4a"));
     body.set("contribution", JSON.stringify(createContribution({ kind: "pronunciation" })));
 
-    expect((await submit(body)).statusCode).toBe(200);
+    expect((await submitContribution(body)).statusCode).toBe(200);
   });
 
   test("is refused when the recording is one byte over the limit", async () => {

@@ -7,6 +7,7 @@ import { CodedError } from "@/core/coded-error";
 import { computeGain } from "./compute-gain";
 import { FfmpegError, runFfmpeg } from "./run-ffmpeg";
 
+export const MAX_AUDIO_FILE_BYTES = 10_000_000;
 const MAX_DURATION_SECONDS = 60;
 const SAMPLE_RATE = 24_000;
 const AUDIO_ID_LENGTH = 16;

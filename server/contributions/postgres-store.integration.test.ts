@@ -6,7 +6,7 @@ import { findPendingRecording } from "./review-queue";
 
 const context = setUpTestServer();
 
-function post(url, body) {
+function postJson(url, body) {
   return context.server.inject({ method: "POST", url, body });
 }
 
@@ -19,16 +19,16 @@ test("stores a recording unchanged", async () => {
   const contribution = createContribution({ kind: "pronunciation" });
   const bytes = await encodeTestRecording(2000);
 
-  await post("/contributions", createMultipartBody(contribution, bytes));
+  await postJson("/contributions", createMultipartBody(contribution, bytes));
 
   expect(await findPendingRecording(context.database, contribution.id)).toMatchObject({ bytes, format: "m4a" });
 });
 
 test("deletes a device's pending recordings with its contributions", async () => {
   const contribution = createContribution({ kind: "pronunciation" });
-  await post("/contributions", createMultipartBody(contribution, await encodeTestRecording(2000)));
+  await postJson("/contributions", createMultipartBody(contribution, await encodeTestRecording(2000)));
 
-  const response = await post("/deletion", { deviceId: contribution.deviceId });
+  const response = await postJson("/deletion", { deviceId: contribution.deviceId });
 
   expect(response.json()).toEqual({ deletedCount: 1 });
   expect(await findPendingRecording(context.database, contribution.id)).toBeNull();

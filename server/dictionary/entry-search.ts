@@ -17,7 +17,7 @@ const FILTER_CONDITIONS: Record<EntryFilter, RawBuilder<boolean>> = {
 };
 
 const PAGE_SIZE = 50;
-const MAX_SIMILAR_ENTRIES = 8;
+export const MAX_SIMILAR_ENTRIES = 5;
 const MIN_NEAR_MATCH_LENGTH = 4;
 
 export interface EntrySearch {

@@ -7,6 +7,7 @@ import type { LexiconEntry } from "@/core/lexicon/entry";
 import { entryFieldsSchema } from "@/core/lexicon/entry-fields";
 import { getSortKey } from "@/core/text/alphabet";
 import { normalizeText } from "@/core/text/normalize-text";
+import { splitEquivalents } from "@/core/text/split-equivalents";
 import type { EntryState, StoredEntry } from "./dictionary-types";
 
 const FIELD_NAMES = entryFieldsSchema.keyof().options;
@@ -44,7 +45,7 @@ export function createEntryState(entry: LexiconEntry, revision: number, isDelete
     isDeleted,
     sortKey: getSortKey(entry.headword),
     spellingKeys: joinKeys([entry.headword, ...entry.variants]),
-    senseKeys: joinKeys(entry.senses.flatMap((sense) => [sense, ...sense.split(/[,;]/)])),
+    senseKeys: joinKeys(entry.senses.flatMap((sense) => [sense, ...splitEquivalents(sense)])),
   };
 }
 

@@ -2,12 +2,11 @@ import { hash } from "node:crypto";
 import os from "node:os";
 import chunk from "lodash/chunk";
 import pMap from "p-map";
+import { MAX_AUDIO_FILE_BYTES } from "@/server/audio/convert-audio";
 import { cacheClips, type ClipCache, type HashedAudio } from "./clip-cache";
 import type { LexiconRow } from "./parse-row";
 import { type ParsedRows, partitionResults } from "./parse-tables";
 import { createRowError, type RowError } from "./row-error";
-
-export const MAX_AUDIO_FILE_BYTES = 10_000_000;
 
 // Together with the size limit, these bound the memory that audio files take.
 const BATCH_SIZE = 16;

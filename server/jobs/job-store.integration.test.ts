@@ -15,7 +15,7 @@ function expireHeartbeat() {
     .execute();
 }
 
-test("refuses a second run while the first is alive", async () => {
+test("refuses a second run while the first is active", async () => {
   expect(await claimJob(context.database, "publish")).toBeNull();
 });
 

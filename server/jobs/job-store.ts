@@ -3,10 +3,10 @@ import { sql } from "kysely";
 import type { Database } from "@/server/database/database";
 import type { JobState } from "./job-state";
 
-/** A running job is updated several times a second, so this much silence means that its server has ended. */
+/** A running job is updated several times a second, so an older heartbeat means that its server has ended. */
 const IS_STALE = sql<boolean>`job.heartbeat_at < now() - interval '20 seconds'`;
 
-/** Marks the job `key` as running and returns the run's id, or null while another run is alive. */
+/** Marks the job `key` as running and returns the run's id, or null while another run is active. */
 export async function claimJob(database: Database, key: string): Promise<string | null> {
   const state: JobState = { status: "running", progress: null };
   const run = { runId: randomUUID(), state: JSON.stringify(state), heartbeatAt: sql<Date>`now()` };

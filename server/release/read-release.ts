@@ -20,7 +20,7 @@ export async function readManifest(releaseDirectory: string): Promise<Manifest |
   try {
     return manifestSchema.parse(JSON.parse(json));
   } catch (error) {
-    throw new OperatorError(`${manifestPath} is not a release manifest; restore or delete it.`, { cause: error });
+    throw new OperatorError(`${manifestPath} is not a valid release manifest.`, { cause: error });
   }
 }
 

@@ -1,6 +1,8 @@
 import { type FieldErrorCode, LIST_SEPARATOR } from "@/core/lexicon/entry-fields";
 import { COMMON_MESSAGES } from "@/server/admin/common-messages";
+import { formatSize } from "@/server/admin/format-size";
 import { defineMessages, formatNumber } from "@/server/admin/localization";
+import { MAX_AUDIO_FILE_BYTES } from "@/server/audio/convert-audio";
 import type { EntryAction } from "@/server/dictionary/dictionary-types";
 import type { EntryFilter } from "@/server/dictionary/entry-search";
 
@@ -77,7 +79,7 @@ export const ENTRY_MESSAGES = defineMessages({
       none: "Bu maddenin ses kaydı yok.",
       listen: "Kaydı dinle",
       file: "Ses dosyası",
-      fileHint: (maxMegabytes: number) => `mp3, m4a, wav, ogg, flac ya da WebM; en çok ${maxMegabytes} MB.`,
+      fileHint: `mp3, m4a, wav, ogg, flac ya da WebM; en çok ${formatSize(MAX_AUDIO_FILE_BYTES, "tr")}.`,
       add: "Sesi ekle",
       replace: "Sesi değiştir",
       remove: "Sesi kaldır",
@@ -155,7 +157,7 @@ export const ENTRY_MESSAGES = defineMessages({
       none: "This entry has no recording.",
       listen: "Play the recording",
       file: "Audio file",
-      fileHint: (maxMegabytes) => `mp3, m4a, wav, ogg, flac or WebM; at most ${maxMegabytes} MB.`,
+      fileHint: `mp3, m4a, wav, ogg, flac or WebM; at most ${formatSize(MAX_AUDIO_FILE_BYTES, "en")}.`,
       add: "Add audio",
       replace: "Replace audio",
       remove: "Remove audio",

@@ -19,7 +19,6 @@ import type { EntryFormState } from "./entry-form-state";
 import { ENTRY_MESSAGES } from "./entry-messages";
 import { EntrySummaryList } from "./entry-summary";
 import { getClipUrl, getEntryActionUrl, getEntryUrl, NEW_ENTRY_PATH } from "./entry-urls";
-import { MAX_UPLOAD_MEGABYTES } from "./read-uploaded-clip";
 
 const REMOVE_AUDIO_FORM_ID = "remove-audio";
 
@@ -109,14 +108,7 @@ function AudioCard({ entry }: { entry: StoredEntry }): ReactNode {
         <AudioPlayer label={audio.current} url={getClipUrl(audioId)} />
       )}
       <Form action={getEntryActionUrl(entry, "audio")} multipart>
-        <TextField
-          type="file"
-          name="audio"
-          accept="audio/*,.webm"
-          label={audio.file}
-          hint={audio.fileHint(MAX_UPLOAD_MEGABYTES)}
-          required
-        />
+        <TextField type="file" name="audio" accept="audio/*,.webm" label={audio.file} hint={audio.fileHint} required />
         <Actions>
           {audioId !== null && (
             <Button variant="plain" form={REMOVE_AUDIO_FORM_ID}>

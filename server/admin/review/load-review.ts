@@ -10,13 +10,12 @@ import {
 } from "@/server/contributions/review-queue";
 import type { Database } from "@/server/database/database";
 import type { StoredEntry } from "@/server/dictionary/dictionary-types";
-import { findSimilarEntries, searchEntries } from "@/server/dictionary/entry-search";
+import { findSimilarEntries, MAX_SIMILAR_ENTRIES, searchEntries } from "@/server/dictionary/entry-search";
 import { findEntry } from "@/server/dictionary/entry-store";
 import { draftEntry } from "./draft-entry";
 import type { ReviewQuery } from "./review-urls";
 
 const QUEUE_PAGE_SIZE = 10;
-const MAX_SIMILAR_ENTRIES = 5;
 
 export interface Queue {
   groupCounts: Partial<Record<ContributionKind, number>>;
@@ -62,12 +61,11 @@ export async function loadSelection(
   const targetId = query.entry ?? contribution.entryId;
   const entry = targetId === null ? null : await findEntry(database, targetId);
   const target = entry?.isDeleted ? null : entry;
-  const candidates = target === null ? await findCandidates(database, contribution) : [];
   return {
     contribution,
     members,
     target,
-    similarEntries: candidates.slice(0, MAX_SIMILAR_ENTRIES),
+    similarEntries: target === null ? await findCandidates(database, contribution) : [],
     form: { values: draftEntry(contribution, target), revision: target?.revision },
     omitRecording: false,
   };
@@ -84,5 +82,5 @@ async function findCandidates(
     return findSimilarEntries(database, headword);
   }
   const { entries } = await searchEntries(database, { query: headword, filter: "all", pageNumber: 1 });
-  return entries;
+  return entries.slice(0, MAX_SIMILAR_ENTRIES);
 }

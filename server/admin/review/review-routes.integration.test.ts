@@ -10,14 +10,14 @@ const FORM_FIELDS = { headword: "dewe", type: "noun", gender: "f", senses: "köy
 
 const context = setUpTestServer();
 
-async function submit(fields = {}, { hasRecording = false } = {}) {
+async function submitContribution(fields = {}, { hasRecording = false } = {}) {
   const contribution = createContribution(fields);
   const body = hasRecording ? createMultipartBody(contribution, await encodeTestRecording(1500)) : contribution;
   await context.server.inject({ method: "POST", url: "/contributions", body });
   return contribution;
 }
 
-function accept({ id }, fields = {}, query = "") {
+function acceptContribution({ id }, fields = {}, query = "") {
   return context.postForm(`/admin/review/${id}/accept${query}`, { ...FORM_FIELDS, ...fields });
 }
 
@@ -32,52 +32,52 @@ async function findAcceptedEntry() {
 
 describe("accepting", () => {
   test("saves the editor's text and reports the status to the app", async () => {
-    const contribution = await submit({ turkish: "koy" });
+    const contribution = await submitContribution({ turkish: "koy" });
 
-    await accept(contribution);
+    await acceptContribution(contribution);
 
     expect(await findAcceptedEntry()).toMatchObject({ senses: ["köy"], gender: "f", updatedBy: "editor" });
     expect(await getStatus(contribution)).toBe("accepted");
   });
 
   test("leaves the contribution pending when the form is invalid", async () => {
-    const contribution = await submit();
+    const contribution = await submitContribution();
 
-    const response = await accept(contribution, { senses: " " });
+    const response = await acceptContribution(contribution, { senses: " " });
 
     expect([response.statusCode, await getStatus(contribution)]).toEqual([400, "sent"]);
   });
 
   test("creates one entry when several editors accept at once", async () => {
-    const contribution = await submit();
+    const contribution = await submitContribution();
 
-    await Promise.all(times(5, () => accept(contribution)));
+    await Promise.all(times(5, () => acceptContribution(contribution)));
 
     expect(await countEntries(context.database)).toBe(1);
   });
 
   test("covers every report of the same missing word, but not another spelling", async () => {
     const reports = await Promise.all(
-      ["dewe", "Dewe", "dêwe"].map((headword) => submit({ kind: "missing", headword })),
+      ["dewe", "Dewe", "dêwe"].map((headword) => submitContribution({ kind: "missing", headword })),
     );
 
-    await accept(reports[0]);
+    await acceptContribution(reports[0]);
 
     expect(await Promise.all(reports.map(getStatus))).toEqual(["accepted", "accepted", "sent"]);
   });
 
   test("omits the recording of a new word on request", async () => {
-    await accept(await submit({}, { hasRecording: true }), { omitRecording: "on" });
+    await acceptContribution(await submitContribution({}, { hasRecording: true }), { omitRecording: "on" });
 
     expect(await findAcceptedEntry()).toMatchObject({ audioId: null });
   });
 
   test("writes nothing when the entry has changed since the page was opened", async () => {
     await insertEntries(context.database, [createEntry("dewe", "koy")], "deniz");
-    const contribution = await submit({ kind: "pronunciation", entryId: "dewe" }, { hasRecording: true });
+    const contribution = await submitContribution({ kind: "pronunciation", entryId: "dewe" }, { hasRecording: true });
     await updateEntry(context.database, { id: "dewe", revision: 1 }, { tags: ["yer"] }, "deniz");
 
-    const response = await accept(contribution, { revision: 1 }, "?entry=dewe");
+    const response = await acceptContribution(contribution, { revision: 1 }, "?entry=dewe");
 
     expect([response.statusCode, await getStatus(contribution)]).toEqual([409, "sent"]);
     expect(await findEntry(context.database, "dewe")).toMatchObject({ revision: 2, audioId: null });
@@ -87,7 +87,7 @@ describe("accepting", () => {
 
 describe("rejecting", () => {
   test("reports the status to the app and leaves the dictionary alone", async () => {
-    const contribution = await submit();
+    const contribution = await submitContribution();
 
     await context.postForm(`/admin/review/${contribution.id}/reject`);
 
@@ -95,7 +95,7 @@ describe("rejecting", () => {
   });
 
   test("deletes the recording", async () => {
-    const contribution = await submit({ kind: "pronunciation" }, { hasRecording: true });
+    const contribution = await submitContribution({ kind: "pronunciation" }, { hasRecording: true });
 
     await context.postForm(`/admin/review/${contribution.id}/reject`);
 
@@ -103,8 +103,8 @@ describe("rejecting", () => {
   });
 
   test("does not overturn another editor's acceptance", async () => {
-    const contribution = await submit();
-    await accept(contribution);
+    const contribution = await submitContribution();
+    await acceptContribution(contribution);
 
     await context.postForm(`/admin/review/${contribution.id}/reject`);
 
@@ -114,7 +114,7 @@ describe("rejecting", () => {
 
 describe("the queue", () => {
   test("shows the last page for a page number past the end", async () => {
-    await Promise.all(times(11, () => submit()));
+    await Promise.all(times(11, () => submitContribution()));
 
     expect((await context.getPage("/admin/review?page=9")).body).toContain("2 / 2");
   });
@@ -122,13 +122,13 @@ describe("the queue", () => {
   test("says so when the entry of a correction has been deleted", async () => {
     await insertEntries(context.database, [createEntry("dewe", "koy")], "deniz");
     await deleteEntry(context.database, { id: "dewe", revision: 1 }, "deniz");
-    await submit({ kind: "correction", entryId: "dewe", turkish: "köy" });
+    await submitContribution({ kind: "correction", entryId: "dewe", turkish: "köy" });
 
     expect((await context.getPage("/admin/review")).body).toContain("artık sözlükte yok");
   });
 
   test("serves a byte range of a pending recording", async () => {
-    const { id } = await submit({ kind: "pronunciation" }, { hasRecording: true });
+    const { id } = await submitContribution({ kind: "pronunciation" }, { hasRecording: true });
 
     const response = await context.server.inject({
       url: `/admin/review/${id}/recording`,
@@ -145,7 +145,7 @@ describe("a deletion request after a word and its recording were published", () 
   let clipUrl;
   let firstManifest;
 
-  function publish() {
+  function publishDictionary() {
     return publishRelease(context.database, { releaseDirectory: context.releaseDirectory, editorName: "deniz" });
   }
 
@@ -154,10 +154,10 @@ describe("a deletion request after a word and its recording were published", () 
   }
 
   beforeEach(async () => {
-    contribution = await submit({}, { hasRecording: true });
-    await accept(contribution);
+    contribution = await submitContribution({}, { hasRecording: true });
+    await acceptContribution(contribution);
     clipUrl = `/audio/${(await findAcceptedEntry()).audioId}.mp3`;
-    firstManifest = await publish();
+    firstManifest = await publishDictionary();
   });
 
   test("stops streaming the recording at once", async () => {
@@ -171,7 +171,7 @@ describe("a deletion request after a word and its recording were published", () 
   test("removes the recording from the audio pack at the next release", async () => {
     await requestDeletion();
 
-    const manifest = await publish();
+    const manifest = await publishDictionary();
 
     expect([firstManifest.audioCount, manifest.audioCount]).toEqual([1, 0]);
     expect((await context.server.inject(firstManifest.audioPack.url)).statusCode).toBe(404);

@@ -1,6 +1,6 @@
 import { defineMessages, formatNumber } from "@/server/admin/localization";
 import { formatSize } from "@/server/admin/format-size";
-import { MAX_AUDIO_FILE_BYTES } from "@/server/import/attach-clips";
+import { MAX_AUDIO_FILE_BYTES } from "@/server/audio/convert-audio";
 import type { ImportStatus } from "@/server/import/staging/import-types";
 import { MAX_TABLE_BYTES, MAX_TABLE_ROWS } from "@/server/import/table";
 import { MAX_ARCHIVE_BYTES, type UploadError } from "./upload-limits";
