@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { Text, type TextStyle } from "react-native";
 import type { TextSegment, WordSegment } from "@/core/reader/text-segment";
+import { breakLigatures } from "@/src/lib/theme/break-ligatures";
 
 interface MarkedTextProps {
   segments: TextSegment[];
@@ -15,7 +16,7 @@ export function MarkedText({ segments, getWordStyle, onPressWord }: MarkedTextPr
       segment.text
     ) : (
       <Text key={segment.start} role="link" style={getWordStyle(segment)} onPress={() => onPressWord(segment)}>
-        {segment.text}
+        {breakLigatures(segment.text)}
       </Text>
     ),
   );

@@ -26,6 +26,13 @@ export function AppTextInput({ style, ...inputProps }: AppTextInputProps): React
 const { lineHeight, ...fontStyle } = TEXT_VARIANTS.body;
 
 const styles = StyleSheet.create({
-  input: { ...fontStyle, minWidth: 0, padding: 0, outlineWidth: 0, outlineStyle: "solid" },
+  input: {
+    ...fontStyle,
+    fontVariant: ["no-common-ligatures"],
+    minWidth: 0,
+    padding: 0,
+    outlineWidth: 0,
+    outlineStyle: "solid",
+  },
   multiline: { lineHeight, textAlignVertical: "top" },
 });

@@ -15,8 +15,7 @@ export const FONT_SOURCES = {
 };
 
 function createTextStyle(fontFamily: keyof typeof FONT_SOURCES, fontSize: number, lineHeight: number): TextStyle {
-  // The "fi" ligature hides the dot that distinguishes i from ı.
-  return { fontFamily, fontSize, lineHeight, fontVariant: ["no-common-ligatures"] };
+  return { fontFamily, fontSize, lineHeight };
 }
 
 /** Zazaki text is set in Literata, all other text in IBM Plex Sans. */
@@ -39,3 +38,7 @@ export const TEXT_VARIANTS = {
 };
 
 export type TextVariant = keyof typeof TEXT_VARIANTS;
+
+export function isZazakiVariant(variant: TextVariant): boolean {
+  return TEXT_VARIANTS[variant].fontFamily?.startsWith("Literata") === true;
+}

@@ -3,6 +3,7 @@ import { StyleSheet, Text, type TextStyle } from "react-native";
 import { joinSpanTexts, sliceSpans, type Span } from "@/core/guide/spans";
 import { findMatchRange } from "@/core/text/find-match-range";
 import { AppText, type AppTextProps } from "@/src/lib/components/app-text";
+import { breakLigatures } from "@/src/lib/theme/break-ligatures";
 import { usePalette } from "@/src/lib/theme/theme";
 import { TEXT_VARIANTS } from "@/src/lib/theme/typography";
 
@@ -32,7 +33,7 @@ export function SpanText({ spans, zazakiVariant = "zazakiStrong", ...textProps }
   function renderSpans(start: number, end?: number): ReactNode {
     return sliceSpans(spans, start, end).map((span, index) => (
       <Text key={index} style={getSpanStyle(span)}>
-        {span.isZazaki ? widenSpaces(span.text) : span.text}
+        {span.isZazaki ? widenSpaces(breakLigatures(span.text)) : breakLigatures(span.text)}
       </Text>
     ));
   }
