@@ -181,3 +181,11 @@ describe("reminder", () => {
     expect(await screen.findByRole("heading", { name: "pird" })).toBeOnTheScreen();
   });
 });
+
+test("gives the time picker a date in the current year, whose UTC offset Hermes knows", async () => {
+  const { device } = await launchAt("2027-01-10T12:00");
+
+  await pressControl("Reminder time");
+
+  expect(device.TimePicker.mock.lastCall[0].value).toEqual(new Date("2027-01-15T09:00"));
+});
