@@ -26,7 +26,12 @@ export async function requestServer(
   const signal = AbortSignal.any(compact([init.signal, timeoutController.signal]));
   try {
     const response = await services.fetch(services.serverUrl + path, { ...init, signal });
-    return { status: response.status, headers: response.headers, body: parseJson(await response.text()) };
+    const text = await response.text();
+    // On Android, Expo's `text` resolves with the received part of an aborted body instead of rejecting.
+    if (signal.aborted) {
+      throw new Error("The response body was aborted");
+    }
+    return { status: response.status, headers: response.headers, body: parseJson(text) };
   } catch (cause) {
     throw timeoutController.signal.aborted
       ? new ConnectionError("timeout", `Request timed out: path=${path}, timeoutMs=${timeoutMs}`, { cause })
