@@ -22,18 +22,31 @@ interface DictionaryInput {
 export function useDictionaryInput(value: string, onChangeText: (text: string) => void): DictionaryInput {
   const inputRef = useRef<TextInput>(null);
   const selectionRef = useRef<Selection | null>(null);
+  const editedTextRef = useRef(value);
   const blurTimerRef = useRef<ReturnType<typeof setTimeout>>(undefined);
   const [requestedSelection, setRequestedSelection] = useState<Selection>();
   const [isFocused, setIsFocused] = useState(false);
 
   useEffect(() => () => clearTimeout(blurTimerRef.current), []);
 
+  // iOS emits no selection event when the app replaces `value`, so the stored selection would refer to the old text.
+  useEffect(() => {
+    if (value !== editedTextRef.current) {
+      selectionRef.current = null;
+    }
+  }, [value]);
+
+  function editText(text: string): void {
+    editedTextRef.current = text;
+    onChangeText(text);
+  }
+
   function insertLetter(letter: string): void {
     const { start, end } = selectionRef.current ?? { start: value.length, end: value.length };
     const textBeforeCursor = value.slice(0, start) + letter;
     selectionRef.current = { start: textBeforeCursor.length, end: textBeforeCursor.length };
     setRequestedSelection(selectionRef.current);
-    onChangeText(textBeforeCursor + value.slice(end));
+    editText(textBeforeCursor + value.slice(end));
   }
 
   // The selection is controlled for one render only: a permanently controlled cursor jumps while typing on Android.
@@ -50,7 +63,7 @@ export function useDictionaryInput(value: string, onChangeText: (text: string) =
     inputProps: {
       ref: inputRef,
       value,
-      onChangeText,
+      onChangeText: editText,
       selection: requestedSelection,
       autoCapitalize: "none",
       autoComplete: "off",
