@@ -22,6 +22,8 @@ export function createPreviewServices(): Services {
         Object.assign(window, { runBackgroundTask: task });
       },
     },
+    // A browser has no native pickers or dialogs to theme.
+    setColorScheme: () => undefined,
     ...createPreviewReminderServices(),
   };
 }

@@ -51,6 +51,7 @@ export function createTestDevice(content: Partial<PackContent> | null): TestDevi
       pickFile: jest.fn().mockResolvedValue(null),
     },
     backgroundTask: { registerTask: jest.fn() },
+    setColorScheme: jest.fn(),
     ...createTestReminderServices(),
   };
 }

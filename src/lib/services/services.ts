@@ -1,4 +1,5 @@
 import { createContext } from "react";
+import type { ColorSchemeName } from "react-native";
 import type { BackgroundTaskService } from "./background-task-service";
 import type { DatabaseService } from "./database-service";
 import type { FileService } from "./file-service";
@@ -14,6 +15,8 @@ export interface Services extends ReminderServices {
   databases: DatabaseService;
   sharing: SharingService;
   backgroundTask: BackgroundTaskService;
+  /** Themes native views, such as pickers and the text selection menu. "unspecified" follows the system. */
+  setColorScheme: (colorScheme: ColorSchemeName) => void;
 }
 
 export const ServicesContext = createContext<Services | null>(null);

@@ -1,3 +1,4 @@
+import { Appearance } from "react-native";
 import type { Services } from "../services";
 import { phoneBackgroundTaskService } from "./phone-background-task-service";
 import { phoneDatabaseService } from "./phone-database-service";
@@ -18,6 +19,7 @@ export function createPhoneServices(): Services {
     databases: phoneDatabaseService,
     sharing: phoneSharingService,
     backgroundTask: phoneBackgroundTaskService,
+    setColorScheme: (colorScheme) => Appearance.setColorScheme(colorScheme),
     notifications: createPhoneNotificationService(),
     TimePicker: PhoneTimePicker,
   };
