@@ -33,6 +33,7 @@ export function Screen({ header, footer, background = "background", children }: 
     >
       <ContentColumn header={header} footer={footer}>
         {children}
+        <FocusedSnackbarHost />
       </ContentColumn>
     </KeyboardAvoidingView>
   );
@@ -48,9 +49,10 @@ export function ScrollScreen(props: ScrollScreenProps): ReactNode {
   const { header, footer, background = "background", contentStyle, scrollRef, children } = props;
   const backgroundColor = usePalette()[background];
   const [footerHeight, setFooterHeight] = useState(0);
+  const stickyOffset = { opened: useBottomInset() };
   const stickyFooter = (
     <KeyboardStickyView
-      offset={{ opened: useBottomInset() }}
+      offset={stickyOffset}
       style={{ backgroundColor }}
       onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
     >
@@ -68,6 +70,9 @@ export function ScrollScreen(props: ScrollScreenProps): ReactNode {
         >
           {children}
         </KeyboardAwareScrollView>
+        <KeyboardStickyView offset={stickyOffset}>
+          <FocusedSnackbarHost />
+        </KeyboardStickyView>
       </ContentColumn>
     </View>
   );
@@ -82,17 +87,17 @@ export function FooterBar({ hasBorder, children }: PropsWithChildren<{ hasBorder
 function ContentColumn({ header, footer, children }: ScreenProps): ReactNode {
   const { top, left, right } = useSafeAreaInsets();
   const padding = { paddingTop: top, paddingLeft: left, paddingRight: right, paddingBottom: useBottomInset() };
-  const isFocused = useIsFocused();
   return (
     <View style={[styles.column, padding]}>
       {header}
-      <View style={styles.fill}>
-        {children}
-        {isFocused && <SnackbarHost />}
-      </View>
+      <View style={styles.fill}>{children}</View>
       {footer}
     </View>
   );
+}
+
+function FocusedSnackbarHost(): ReactNode {
+  return useIsFocused() && <SnackbarHost />;
 }
 
 /** Returns 0 in a tab, where the tab bar covers the bottom inset. */
