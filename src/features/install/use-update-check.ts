@@ -1,10 +1,14 @@
+import memoize from "lodash/memoize";
 import { useEffect } from "react";
 import { useAppStateChange } from "@/src/lib/hooks/use-app-state-change";
 import { logError } from "@/src/lib/log";
 import { useIsOnline } from "@/src/lib/network";
-import { useRuntime } from "@/src/lib/runtime";
+import { type Runtime, useRuntime } from "@/src/lib/runtime";
 import { checkForUpdateIfDue } from "./check-for-update";
 import { deleteStaleDownloads } from "./delete-stale-downloads";
+
+// Android mounts the screens again when it recreates the activity, possibly while a download is in progress.
+const deleteStaleDownloadsOnce = memoize((runtime: Runtime) => deleteStaleDownloads(runtime.services.files));
 
 /** Runs a due update check at launch, on a return to the foreground and when the device goes online. */
 export function useUpdateCheck(): void {
@@ -12,7 +16,7 @@ export function useUpdateCheck(): void {
   const isOnline = useIsOnline();
 
   useEffect(() => {
-    deleteStaleDownloads(runtime.services.files).catch(logError);
+    deleteStaleDownloadsOnce(runtime).catch(logError);
   }, [runtime]);
 
   useEffect(() => {
