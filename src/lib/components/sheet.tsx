@@ -4,6 +4,7 @@ import {
   BottomSheetModal,
   BottomSheetScrollView,
 } from "@gorhom/bottom-sheet";
+import { useIsFocused } from "expo-router";
 import { type PropsWithChildren, type ReactNode, useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { BackHandler, Keyboard, StyleSheet, View } from "react-native";
@@ -24,6 +25,7 @@ export function Sheet({ title, hasScrollingContent, onClose, children }: SheetPr
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const sheetRef = useRef<BottomSheetModal>(null);
+  const isScreenFocused = useIsFocused();
 
   useEffect(() => {
     Keyboard.dismiss();
@@ -34,6 +36,13 @@ export function Sheet({ title, hasScrollingContent, onClose, children }: SheetPr
     });
     return () => subscription.remove();
   }, []);
+
+  // The sheet renders above the navigator, so it would cover a screen that a link or a notification opens.
+  useEffect(() => {
+    if (!isScreenFocused) {
+      onClose();
+    }
+  }, [isScreenFocused, onClose]);
 
   return (
     <BottomSheetModal
