@@ -1,6 +1,6 @@
-import { installDictionary } from "../support/app-actions";
-import { expect, test } from "../support/app-fixtures";
-import { captureScreen } from "../support/capture-screen";
+import { installDictionary } from "@/e2e/support/app-actions";
+import { expect, test } from "@/e2e/support/app-fixtures";
+import { captureScreen } from "@/e2e/support/capture-screen";
 
 test("calendar", async ({ page }) => {
   await installDictionary(page);

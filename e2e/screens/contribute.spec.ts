@@ -16,6 +16,7 @@ test.beforeEach(async ({ page }) => {
 });
 
 test("contribution forms", async ({ page }) => {
+  await expect(page.getByText("Sözlük seninle büyüyor")).toBeVisible();
   await captureScreen(page, "contribute-empty");
 
   await pressButton(page, "Yeni kelime");

@@ -1,7 +1,7 @@
 import { addDays } from "date-fns/addDays";
-import { installDictionary } from "../support/app-actions";
-import { expect, test } from "../support/app-fixtures";
-import { captureScreen } from "../support/capture-screen";
+import { installDictionary } from "@/e2e/support/app-actions";
+import { expect, test } from "@/e2e/support/app-fixtures";
+import { captureScreen } from "@/e2e/support/capture-screen";
 
 test("word of the day", async ({ page }) => {
   await page.clock.install();
@@ -21,5 +21,6 @@ test("word of the day", async ({ page }) => {
   await page.evaluate(() => localStorage.setItem("preview.denyNotifications", "true"));
   await page.reload();
   await expect(page.getByRole("button", { name: "Telefon ayarlarını aç" })).toBeVisible();
+  await expect(page.getByRole("button", { name: "Maddeyi aç" })).toBeVisible();
   await captureScreen(page, "daily-word-permission-denied");
 });

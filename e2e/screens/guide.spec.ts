@@ -1,7 +1,7 @@
 import chapters from "@/content/guide/contents.json";
-import { installDictionary } from "../support/app-actions";
-import { expect, test } from "../support/app-fixtures";
-import { captureScreen } from "../support/capture-screen";
+import { installDictionary } from "@/e2e/support/app-actions";
+import { expect, test } from "@/e2e/support/app-fixtures";
+import { captureScreen } from "@/e2e/support/capture-screen";
 
 const NARROW_WIDTH = 320;
 const FOOTER_HEIGHT = 80;

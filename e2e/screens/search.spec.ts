@@ -6,6 +6,7 @@ test.beforeEach(({ page }) => installDictionary(page));
 
 test("search and entry", async ({ page }) => {
   const searchbox = page.getByRole("searchbox");
+  await expect(page.getByRole("button", { name: /^Günün kelimesi/ })).toBeVisible();
   await captureScreen(page, "search-first-visit");
 
   await searchbox.fill("sere");
@@ -32,6 +33,7 @@ test("search and entry", async ({ page }) => {
 
 test("reader", async ({ page }) => {
   await page.getByRole("tab", { name: "Öğren" }).click();
+  await expect(page.getByRole("button", { name: /^Günün kelimesi/ })).toBeVisible();
   await captureScreen(page, "learn");
 
   await page.getByRole("button", { name: /^Okuma/ }).click();

@@ -1,5 +1,4 @@
-import { useMutation, useQuery } from "@tanstack/react-query";
-import { setStringAsync } from "expo-clipboard";
+import { useQuery } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { AppText } from "@/src/lib/components/app-text";
@@ -8,17 +7,14 @@ import { Card } from "@/src/lib/components/card";
 import { EmptyState } from "@/src/lib/components/empty-state";
 import { StackHeader } from "@/src/lib/components/header";
 import { FooterBar, Screen, ScrollScreen } from "@/src/lib/components/screen";
+import { useCopyText } from "@/src/lib/hooks/use-copy-text";
 import { readLogLines } from "@/src/lib/log";
-import { showSnackbar } from "@/src/lib/snackbar-store";
 
 export function LogScreen(): ReactNode {
   const { t } = useTranslation();
   // The newest line comes first, so that it survives being pasted into a message with a length limit.
   const { data: lines } = useQuery({ queryKey: ["log"], queryFn: async () => (await readLogLines()).reverse() });
-  const { mutate: copyText } = useMutation({
-    mutationFn: (text: string) => setStringAsync(text),
-    onSuccess: () => showSnackbar({ message: t("error.logCopied") }),
-  });
+  const copyText = useCopyText();
   const header = <StackHeader title={t("about.log.title")} />;
 
   if (lines === undefined) {

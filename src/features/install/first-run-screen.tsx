@@ -74,7 +74,11 @@ function FirstRunLayout({ failureCause, children }: PropsWithChildren<{ failureC
           <AppText role="heading" variant="title" maxFontSizeMultiplier={1.4}>
             {needsConnection ? t("firstRun.connectOnce") : t(`firstRun.${reason}.title`)}
           </AppText>
-          {failureCause === undefined && <AppText color="textMuted">{t(`firstRun.${reason}.message`)}</AppText>}
+          {failureCause === undefined && (
+            <AppText color="textMuted" maxFontSizeMultiplier={1.4}>
+              {t(`firstRun.${reason}.message`)}
+            </AppText>
+          )}
         </View>
         {children}
         <AppText variant="secondary" color="textMuted" align="center">

@@ -10,6 +10,7 @@ import { Card } from "@/src/lib/components/card";
 import { StackHeader } from "@/src/lib/components/header";
 import { IconButton } from "@/src/lib/components/icon-button";
 import { ScrollScreen } from "@/src/lib/components/screen";
+import { useCopyText } from "@/src/lib/hooks/use-copy-text";
 import { usePackQuery } from "@/src/lib/hooks/use-pack";
 import { usePalette } from "@/src/lib/theme/theme";
 import { TEXT_VARIANTS } from "@/src/lib/theme/typography";
@@ -31,6 +32,7 @@ export function ReaderPage({ text, onEdit }: { text: string; onEdit: () => void 
   const palette = usePalette();
   const segments = usePackQuery(["markedText", text], (pack) => markText(pack, text));
   const [selectedWord, setSelectedWord] = useState<WordSegment | null>(null);
+  const copyText = useCopyText();
   const markStyles = getMarkStyles(palette);
 
   function getWordStyle(word: WordSegment): TextStyle {
@@ -42,6 +44,7 @@ export function ReaderPage({ text, onEdit }: { text: string; onEdit: () => void 
 
   const header = (
     <StackHeader title={t("learn.reader.title")}>
+      <IconButton icon="content-copy" label={t("reader.copy")} onPress={() => copyText(text)} />
       <IconButton icon="pencil-outline" label={t("reader.edit")} onPress={onEdit} />
     </StackHeader>
   );

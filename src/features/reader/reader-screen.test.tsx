@@ -1,10 +1,10 @@
 import { fireEvent, screen } from "@testing-library/react-native";
-import { getStringAsync } from "expo-clipboard";
+import { getStringAsync, setStringAsync } from "expo-clipboard";
 import { pressControl, renderApp, restartApp } from "@/dev/testing/render-app";
 import { createTestDevice } from "@/dev/testing/test-device";
 import { createEntry } from "@/dev/testing/test-pack";
 
-jest.mock("expo-clipboard", () => ({ getStringAsync: jest.fn() }));
+jest.mock("expo-clipboard", () => ({ getStringAsync: jest.fn(), setStringAsync: jest.fn() }));
 
 const entries = [
   createEntry("bira", "erkek kardeş"),
@@ -97,6 +97,16 @@ test("restores cleared text with Undo", async () => {
   await pressControl("Undo");
 
   expect(screen.getByDisplayValue("Ez wendekar a.")).toBeOnTheScreen();
+});
+
+test("copies the text", async () => {
+  await renderEditor("Ez wendekar a.");
+  await pressControl("Read");
+
+  await pressControl("Copy text");
+
+  expect(await screen.findByText("Copied")).toBeOnTheScreen();
+  expect(setStringAsync).toHaveBeenCalledWith("Ez wendekar a.");
 });
 
 test("keeps the text after a restart", async () => {

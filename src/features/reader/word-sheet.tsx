@@ -63,7 +63,7 @@ function EntryMeaning({ entry }: { entry: EntrySummary }): ReactNode {
     <>
       <View style={styles.heading}>
         <View style={styles.titleLine}>
-          <AppText role="heading" variant="zazakiTitle" style={styles.headword}>
+          <AppText role="heading" variant="zazakiTitle" maxFontSizeMultiplier={1.3} style={styles.headword}>
             {entry.headword}
           </AppText>
           <AppText variant="italic" color="textMuted">

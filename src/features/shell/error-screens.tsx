@@ -41,7 +41,7 @@ function ErrorState({ error, retry, children }: PropsWithChildren<ErrorBoundaryP
   useEffect(() => logError(error), [error]);
 
   async function copyLog(): Promise<void> {
-    await setStringAsync((await readLogLines()).join("\n"));
+    await setStringAsync((await readLogLines()).reverse().join("\n"));
     setIsLogCopied(true);
   }
 
@@ -51,7 +51,7 @@ function ErrorState({ error, retry, children }: PropsWithChildren<ErrorBoundaryP
       <Button
         variant="tonal"
         icon={isLogCopied ? "check" : "content-copy"}
-        label={t(isLogCopied ? "error.logCopied" : "error.copyLog")}
+        label={t(isLogCopied ? "common.copied" : "error.copyLog")}
         onPress={() => void copyLog().catch(logError)}
       />
       {children}

@@ -38,7 +38,7 @@ function SnackbarView({ snackbar }: { snackbar: Snackbar }): ReactNode {
   return (
     <View style={styles.position}>
       <Animated.View entering={FadeIn.duration(150)} style={[styles.snackbar, { backgroundColor: palette.text }]}>
-        <AppText role="alert" color="surface" style={styles.message}>
+        <AppText role="alert" color="surface" suppressHighlighting onPress={hideSnackbar} style={styles.message}>
           {message}
         </AppText>
         {action !== undefined && <TextButton label={action.label} color="surface" onPress={runAction} />}
