@@ -72,6 +72,7 @@ export default function createAppConfig(): ExpoConfig {
       ],
       "expo-sqlite",
       "@react-native-community/datetimepicker",
+      "@react-native-vector-icons/material-design-icons",
     ],
     experiments: { typedRoutes: true },
   };
