@@ -3,12 +3,14 @@ import { findChromium } from "./e2e/support/find-chromium";
 
 const PREVIEW_PORT = 8099;
 const PHONE_VIEWPORT = { width: 390, height: 844 };
+const DESKTOP_VIEWPORT = { width: 1280, height: 800 };
 
 export default defineConfig({
-  timeout: 180_000,
+  timeout: 300_000,
+  fullyParallel: true,
   expect: { timeout: 20_000 },
   forbidOnly: true,
-  workers: 2,
+  workers: "75%",
   reporter: "list",
   use: {
     baseURL: `http://localhost:${PREVIEW_PORT}`,
@@ -20,7 +22,8 @@ export default defineConfig({
   },
   projects: [
     { name: "app", testDir: "e2e/app", use: { viewport: PHONE_VIEWPORT, locale: "en-GB" } },
-    { name: "back-office", testDir: "e2e/back-office", use: { viewport: { width: 1280, height: 800 } } },
+    { name: "back-office", testDir: "e2e/back-office", use: { viewport: DESKTOP_VIEWPORT } },
+    { name: "back-office-screenshots", testDir: "e2e/back-office", use: { viewport: DESKTOP_VIEWPORT } },
     { name: "accessibility", testDir: "e2e/screens", use: { viewport: PHONE_VIEWPORT, locale: "tr-TR" } },
     { name: "screenshots", testDir: "e2e/screens", use: { viewport: PHONE_VIEWPORT, locale: "tr-TR" } },
   ],

@@ -1,5 +1,6 @@
 import { AxeBuilder } from "@axe-core/playwright";
 import { test as baseTest, expect, type Page } from "@playwright/test";
+import kebabCase from "lodash/kebabCase";
 import { type ServerProcess, startServerProcess } from "@/dev/testing/server-process";
 import { createTestSession } from "@/dev/testing/test-session";
 
@@ -21,10 +22,14 @@ export const test = baseTest.extend<{ backOffice: ServerProcess }>({
   },
 });
 
-/** Runs axe on the current page in the light and the dark theme. */
+/** Runs axe on the current page in both themes. Project `back-office-screenshots` also saves it. */
 export async function expectAccessible(page: Page) {
   for (const colorScheme of ["dark", "light"] as const) {
     await page.emulateMedia({ colorScheme });
+    if (test.info().project.name === "back-office-screenshots") {
+      const name = kebabCase(`${test.info().title} ${await page.title()}`);
+      await page.screenshot({ path: `screenshots/back-office/${name}.${colorScheme}.png`, fullPage: true });
+    }
     const { violations } = await new AxeBuilder({ page }).analyze();
     expect(violations.map(({ id, nodes }) => ({ id, elements: nodes.map(({ html }) => html) }))).toEqual([]);
   }

@@ -70,3 +70,9 @@ test("an unknown address leads back to the contributions", async ({ page }) => {
 
   await expect(page.getByRole("heading", { name: "Bekleyen katkı yok" })).toBeVisible();
 });
+
+test("the password page is accessible", async ({ page }) => {
+  await page.goto("/admin/password");
+
+  await expectAccessible(page);
+});
