@@ -6,7 +6,7 @@ import reactHooks from "eslint-plugin-react-hooks";
 import { defineConfig, globalIgnores } from "eslint/config";
 import tseslint from "typescript-eslint";
 
-const TEST_FILES = ["**/*.test.{ts,tsx}", "e2e/**"];
+const TEST_FILES = ["**/*.test.{ts,tsx,android.tsx}", "e2e/**"];
 const JAVASCRIPT_FILES = ["**/*.{js,mjs}"];
 const NODE_MODULES = { regex: `^(node:|(${builtinModules.join("|")})$)`, message: "Phones have no Node modules." };
 const MISSING_IN_HERMES = "Hermes lacks this API, or its result depends on the operating system.";
