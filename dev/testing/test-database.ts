@@ -1,6 +1,6 @@
 import { randomBytes } from "node:crypto";
 import { connectDatabase, type Database } from "@/server/database/database";
-import { migrateDatabase } from "@/server/database/migrate-database";
+import { migrateDatabase, runWithSchemaLock } from "@/server/database/migrate-database";
 
 export interface TestDatabase {
   database: Database;
@@ -27,7 +27,7 @@ export async function createTestDatabase(): Promise<TestDatabase> {
     database,
     databaseUrl: url.href,
     async close() {
-      await database.schema.dropSchema(schemaName).cascade().execute();
+      await runWithSchemaLock(database, () => database.schema.dropSchema(schemaName).cascade().execute());
       await database.destroy();
     },
   };

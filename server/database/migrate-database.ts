@@ -17,8 +17,19 @@ export async function migrateDatabase(database: Database): Promise<void> {
     // Without a schema, Kysely takes the migration table of any other schema for its own.
     migrationTableSchema: rows[0]?.schemaName,
   });
-  const { error } = await migrator.migrateToLatest();
+  const { error } = await runWithSchemaLock(database, () => migrator.migrateToLatest());
   if (error !== undefined) {
     throw new Error("Database migration failed", { cause: error });
   }
+}
+
+/**
+ * Serializes schema changes in the whole database. Kysely lists the tables of every schema before it takes its own
+ * lock, and fails when one is dropped meanwhile.
+ */
+export function runWithSchemaLock<Result>(database: Database, operation: () => Promise<Result>): Promise<Result> {
+  return database.transaction().execute(async (transaction) => {
+    await sql`SELECT pg_advisory_xact_lock(hashtextextended('schema change', 0))`.execute(transaction);
+    return operation();
+  });
 }
