@@ -7,8 +7,9 @@ import {
 import { useIsFocused } from "expo-router";
 import { type PropsWithChildren, type ReactNode, useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
-import { BackHandler, Keyboard, StyleSheet, View } from "react-native";
+import { Keyboard, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useBackButton } from "@/src/lib/hooks/use-back-button";
 import { MAX_CONTENT_WIDTH, SCREEN_MARGIN, usePalette } from "@/src/lib/theme/theme";
 import { AppText } from "./app-text";
 import { SnackbarHost } from "./snackbar-host";
@@ -30,12 +31,9 @@ export function Sheet({ title, hasScrollingContent, onClose, children }: SheetPr
   useEffect(() => {
     Keyboard.dismiss();
     sheetRef.current?.present();
-    const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
-      sheetRef.current?.dismiss();
-      return true;
-    });
-    return () => subscription.remove();
   }, []);
+
+  useBackButton(() => sheetRef.current?.dismiss());
 
   // The sheet renders above the navigator, so it would cover a screen that a link or a notification opens.
   useEffect(() => {
