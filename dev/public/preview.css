@@ -15,7 +15,8 @@ body,
     display: flex;
     align-items: center;
     justify-content: center;
-    background: #d5d3dd;
+    /* The app sets its own colour inline. */
+    background: #d5d3dd !important;
   }
 
   body #root {

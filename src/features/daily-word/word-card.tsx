@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { getCalendar } from "@/core/calendar/calendar-queries";
 import { formatZazakiDate } from "@/core/calendar/zazaki-date";
 import type { LocalDate } from "@/core/dates/local-date";
@@ -13,12 +13,8 @@ import { Ridge } from "@/src/lib/components/ridge";
 import { Touchable } from "@/src/lib/components/touchable";
 import { usePackQuery } from "@/src/lib/hooks/use-pack";
 import { formatDate } from "@/src/lib/i18n/format";
-import { MAX_CONTENT_WIDTH, RADIUS, usePalette } from "@/src/lib/theme/theme";
+import { RADIUS, usePalette } from "@/src/lib/theme/theme";
 import type { DailyWord } from "./daily-word-queries";
-
-const MIN_HEIGHT = 192;
-// The ridge scales with the width, so a wide card must be taller to keep the sun below the date.
-const MIN_HEIGHT_TO_WIDTH_RATIO = 0.44;
 
 interface WordCardProps {
   /** Undefined while it loads; the card then holds its space. */
@@ -29,10 +25,8 @@ interface WordCardProps {
 export function WordCard({ dailyWord, onPress }: WordCardProps): ReactNode {
   const { t } = useTranslation();
   const entry = dailyWord?.entry ?? null;
-  const columnWidth = Math.min(useWindowDimensions().width, MAX_CONTENT_WIDTH);
-  const minHeight = Math.max(MIN_HEIGHT, columnWidth * MIN_HEIGHT_TO_WIDTH_RATIO);
   return (
-    <View style={[styles.card, { minHeight, backgroundColor: usePalette().brand }]}>
+    <View style={[styles.card, { backgroundColor: usePalette().brand }]}>
       <Ridge />
       {dailyWord !== undefined && (
         <Touchable onPress={() => onPress(dailyWord)} style={styles.content}>
@@ -73,8 +67,9 @@ function DateLabel({ date }: { date: LocalDate }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  card: { borderRadius: RADIUS.brand, overflow: "hidden" },
-  content: { flexGrow: 1, padding: 16, paddingBottom: 68 },
+  card: { minHeight: 200, borderRadius: RADIUS.brand, overflow: "hidden" },
+  // The ridge grows with the width of the card, and so does a percentage padding.
+  content: { flexGrow: 1, padding: 16, paddingBottom: "21%" },
   topLine: { flexDirection: "row", flexWrap: "wrap", justifyContent: "space-between", columnGap: 12, marginBottom: 10 },
   // The width keeps the text clear of the sun.
   meaning: { maxWidth: "76%", flexDirection: "row", flexWrap: "wrap", alignItems: "baseline", columnGap: 8 },

@@ -8,15 +8,15 @@ import { Ridge } from "@/src/lib/components/ridge";
 import { SCREEN_MARGIN, usePalette } from "@/src/lib/theme/theme";
 
 const SHORT_WINDOW_HEIGHT = 700;
-// The height of the ridge's highest point, as a fraction of its width.
-const RIDGE_HEIGHT_RATIO = 0.28;
+// The height of the ridge's highest point, relative to its width.
+const RIDGE_HEIGHT = "28%";
 
 export function FirstRunHero(): ReactNode {
   const { t } = useTranslation();
-  const { width, height } = useWindowDimensions();
-  const padding = { paddingTop: useSafeAreaInsets().top + 24, paddingBottom: width * RIDGE_HEIGHT_RATIO };
+  const { height } = useWindowDimensions();
+  const paddingTop = useSafeAreaInsets().top + 24;
   return (
-    <View style={[styles.hero, padding, { backgroundColor: usePalette().brand }]}>
+    <View style={[styles.hero, { paddingTop, backgroundColor: usePalette().brand }]}>
       <Ridge />
       <Logo size={height < SHORT_WINDOW_HEIGHT ? 64 : 96} />
       <AppText role="heading" variant="headword" color="onBrand" maxFontSizeMultiplier={1.4} style={styles.name}>
@@ -30,6 +30,12 @@ export function FirstRunHero(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  hero: { flexGrow: 1, alignItems: "center", justifyContent: "center", paddingHorizontal: SCREEN_MARGIN },
+  hero: {
+    flexGrow: 1,
+    alignItems: "center",
+    justifyContent: "center",
+    paddingHorizontal: SCREEN_MARGIN,
+    paddingBottom: RIDGE_HEIGHT,
+  },
   name: { marginTop: 16 },
 });
