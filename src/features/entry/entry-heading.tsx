@@ -7,15 +7,22 @@ import { AppText } from "@/src/lib/components/app-text";
 import { Chip, ChipRow } from "@/src/lib/components/chip";
 import { Headword } from "@/src/lib/components/headword";
 import { Separator } from "@/src/lib/components/separator";
+import { useCopyText } from "@/src/lib/hooks/use-copy-text";
 import { SCREEN_MARGIN } from "@/src/lib/theme/theme";
 import { listGrammarLabels } from "./format-grammar";
 
 export function EntryHeading({ entry }: { entry: Entry }): ReactNode {
   const { t } = useTranslation();
+  const copyText = useCopyText();
   return (
     <View style={styles.heading}>
       <View style={styles.titleLine}>
-        <Headword role="heading" selectable text={entry.headword} style={styles.headword} />
+        <Headword
+          role="heading"
+          text={entry.headword}
+          onLongPress={() => copyText(entry.headword)}
+          style={styles.headword}
+        />
         <AudioButton entry={entry} variant="filled" />
       </View>
       <ChipRow>

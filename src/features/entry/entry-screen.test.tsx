@@ -1,7 +1,10 @@
-import { screen } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
+import { setStringAsync } from "expo-clipboard";
 import { pressControl, renderApp } from "@/dev/testing/render-app";
 import { createTestDevice } from "@/dev/testing/test-device";
 import { createEntry } from "@/dev/testing/test-pack";
+
+jest.mock("expo-clipboard", () => ({ setStringAsync: jest.fn() }));
 
 const entries = [
   createEntry("dewe", "köy", {
@@ -69,4 +72,13 @@ test("shares the entry as text with its link", async () => {
   expect(device.sharing.shareText).toHaveBeenCalledWith(
     "menge (noun)\n1. ay\n\nÇekuye, Zazaki–Turkish dictionary\ncekuye://entry/menge",
   );
+});
+
+test("copies the headword as written on a long press", async () => {
+  await renderApp(createTestDevice({ entries: [createEntry("sifir", "sıfır")] }), "/entry/sifir");
+
+  fireEvent(await screen.findByRole("heading", { name: "sif\u200Cir" }), "longPress");
+  await screen.findByText("Copied");
+
+  expect(setStringAsync).toHaveBeenCalledWith("sifir");
 });

@@ -50,7 +50,7 @@ function RemovedEntryPage({ id, headword }: { id: string; headword: string }): R
   );
   return (
     <ScrollScreen background="surface" header={header} footer={footer}>
-      <Headword role="heading" selectable text={headword} />
+      <Headword role="heading" text={headword} />
       <RemovedNotice type="entry" />
       <NoteEditor target={{ type: "entry", id, title: headword }} />
     </ScrollScreen>

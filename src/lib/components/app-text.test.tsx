@@ -20,3 +20,13 @@ test("leaves English text unchanged", () => {
 
   expect(screen.getByText("file")).toBeOnTheScreen();
 });
+
+test("leaves selectable text unchanged", () => {
+  render(
+    <AppText selectable variant="zazaki">
+      fil
+    </AppText>,
+  );
+
+  expect(screen.getByText("fil")).toBeOnTheScreen();
+});

@@ -16,13 +16,15 @@ export function AppText(props: AppTextProps): ReactNode {
   const { variant = "body", color = "text", align, style, children, ...textProps } = props;
   const palette = usePalette();
   const hasDotlessI = isZazakiVariant(variant) || i18n.language === "tr";
+  // Selectable text stays as written, because a copy would carry the invisible character.
+  const shouldBreakLigatures = hasDotlessI && !textProps.selectable;
   return (
     <Text
       maxFontSizeMultiplier={2}
       style={[TEXT_VARIANTS[variant], { color: palette[color], textAlign: align }, style]}
       {...textProps}
     >
-      {hasDotlessI && typeof children === "string" ? breakLigatures(children) : children}
+      {shouldBreakLigatures && typeof children === "string" ? breakLigatures(children) : children}
     </Text>
   );
 }

@@ -15,21 +15,21 @@ export function BlockView({ block }: { block: GuideBlock }): ReactNode {
     case "heading":
       return <SpanText role="heading" spans={block.spans} variant="bodyStrong" color="accent" style={styles.heading} />;
     case "paragraph":
-      return <SpanText selectable spans={block.spans} style={styles.prose} />;
+      return <SpanText spans={block.spans} style={styles.prose} />;
     case "listItem":
       return (
         <View style={styles.listItem}>
           <AppText variant="bodyStrong" color="accent" style={styles.prose}>
             {block.marker}
           </AppText>
-          <SpanText selectable spans={block.spans} style={[styles.prose, styles.fill]} />
+          <SpanText spans={block.spans} style={[styles.prose, styles.fill]} />
         </View>
       );
     case "note":
       return (
         <View style={[styles.note, { backgroundColor: palette.warningSurface }]}>
           <Icon name="information-outline" color="warning" size={20} />
-          <SpanText selectable spans={block.spans} variant="secondary" style={styles.fill} />
+          <SpanText spans={block.spans} variant="secondary" style={styles.fill} />
         </View>
       );
     case "examples":
@@ -48,8 +48,8 @@ function ExampleList({ examples }: { examples: TranslatedText[] }): ReactNode {
         <Fragment key={index}>
           {index > 0 && <Separator />}
           <View style={styles.example}>
-            <SpanText selectable spans={text} variant="bodyLarge" zazakiVariant="zazaki" />
-            <SpanText selectable spans={translation} color="textMuted" />
+            <SpanText spans={text} variant="bodyLarge" zazakiVariant="zazaki" />
+            <SpanText spans={translation} color="textMuted" />
           </View>
         </Fragment>
       ))}
