@@ -7,7 +7,7 @@ test("acceptance 8: a reminder set 2 minutes ahead arrives with the day's word",
   await page.getByRole("button", { name: /^Word of the day/ }).click();
   await page.getByRole("button", { name: "Open entry" }).click();
   await expect(page.getByRole("heading", { name: "Turkish" })).toBeVisible();
-  const headword = await page.getByRole("heading").first().innerText();
+  const headword = (await page.getByRole("heading").first().innerText()).replaceAll("\u200C", "");
   await page.getByRole("button", { name: "Back" }).click();
 
   await page.clock.setSystemTime(new Date().setHours(10, 10, 0, 0));

@@ -1,5 +1,6 @@
 import { expect, type Page } from "@playwright/test";
 import escapeRegExp from "lodash/escapeRegExp";
+import { breakLigatures } from "@/src/lib/theme/break-ligatures";
 
 export async function setServerUrl(page: Page, serverUrl: string) {
   await page.addInitScript((url) => localStorage.setItem("preview.serverUrl", url), serverUrl);
@@ -17,7 +18,7 @@ export async function pressButton(page: Page, name: string | RegExp) {
 }
 
 export function getEntryRow(page: Page, headword: string) {
-  return page.getByRole("button", { name: new RegExp(`^${escapeRegExp(headword)} `) }).first();
+  return page.getByRole("button", { name: new RegExp(`^${escapeRegExp(breakLigatures(headword))} `) }).first();
 }
 
 /** Opens an entry from the Search tab, in the Zazaki direction. */
@@ -25,5 +26,5 @@ export async function openEntry(page: Page, headword: string) {
   await page.getByRole("searchbox").fill(headword);
   await expect(page.getByRole("heading", { name: /^(Results|Sonuçlar)$/ })).toBeVisible();
   await getEntryRow(page, headword).click();
-  await expect(page.getByRole("heading", { name: headword, exact: true })).toBeVisible();
+  await expect(page.getByRole("heading", { name: breakLigatures(headword), exact: true })).toBeVisible();
 }

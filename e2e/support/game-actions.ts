@@ -5,8 +5,13 @@ import { KEYBOARD_ROWS, toKeySequence } from "@/core/games/letters";
 import type { EntrySummary } from "@/core/lexicon/entry";
 import { getPuzzleAnswer } from "@/core/schedule/schedule-queries";
 import { queryPack, readManifest } from "@/server/release/read-release";
+import { breakLigatures } from "@/src/lib/theme/break-ligatures";
 
 // These actions work in either interface language.
+
+function isDisplayedAs(text: string, displayedText: string) {
+  return breakLigatures(text) === breakLigatures(displayedText);
+}
 
 export async function readGameWords(releaseDirectory: string) {
   const manifest = await readManifest(releaseDirectory);
@@ -48,7 +53,7 @@ export async function listCandidates(page: Page, words: EntrySummary[]) {
     .getByText(/^(What is it in Zazaki|Zazacası nedir)\?$/)
     .locator("+ *")
     .textContent();
-  return words.filter((word) => word.firstSense === clue).map((word) => toKeySequence(word.headword));
+  return words.filter((word) => isDisplayedAs(word.firstSense, clue)).map((word) => toKeySequence(word.headword));
 }
 
 export function getAbsentLetters(candidates: string[], letterCount: number) {
@@ -72,12 +77,15 @@ export async function winGuessGame(page: Page, words: EntrySummary[]) {
   }
 }
 
+function hasSense(words: EntrySummary[], displayedText: string) {
+  return words.some((word) => isDisplayedAs(word.firstSense, displayedText));
+}
+
 export async function selectMatchOption(page: Page, words: EntrySummary[], isCorrect: boolean) {
   const headword = await page.getByRole("heading").last().textContent();
-  const senses = new Set(words.map((word) => word.firstSense));
-  const correctSenses = words.filter((word) => word.headword === headword).map((word) => word.firstSense);
-  const options = (await page.getByRole("button").allTextContents()).filter((text) => senses.has(text));
-  const name = options.find((option) => correctSenses.includes(option) === isCorrect);
+  const askedWords = words.filter((word) => isDisplayedAs(word.headword, headword));
+  const options = (await page.getByRole("button").allTextContents()).filter((text) => hasSense(words, text));
+  const name = options.find((option) => hasSense(askedWords, option) === isCorrect);
   await page.getByRole("button", { name, exact: true }).click();
 }
 
